@@ -1,0 +1,41 @@
+import { type Firestore, getFirestore } from 'firebase-admin/firestore';
+import { type CallableFunction, HttpsError, onCall } from 'firebase-functions/https';
+import type { SafeParseReturnType } from 'zod/v3';
+
+import {
+  type CallableInput,
+  callableInputs,
+  type CallableName,
+  type CallableReply,
+  FUNCTIONS_REGION,
+} from '@/domain/callables';
+import type { Instant } from '@/domain/fields';
+import type { Refusal } from '@/domain/refusals';
+
+/** Who is calling, as their sign-in token says, and when, by the server's clock. */
+export type Call = { db: Firestore; uid: string; email: string; now: Instant };
+
+type Inputs = { [Name in CallableName]: CallableInput<Name> };
+
+const parsers: {
+  [Name in CallableName]: {
+    safeParse: (data: unknown) => SafeParseReturnType<unknown, Inputs[Name]>;
+  };
+} = callableInputs;
+
+export function refuse(refusal: Refusal, message: string = refusal): never {
+  throw new HttpsError('failed-precondition', message, { refusal });
+}
+
+export function callable<Name extends CallableName>(
+  name: Name,
+  handle: (call: Call, input: Inputs[Name]) => Promise<CallableReply<Name>>,
+): CallableFunction<unknown, Promise<CallableReply<Name>>> {
+  return onCall({ region: FUNCTIONS_REGION }, ({ auth, data }) => {
+    if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
+    const input = parsers[name].safeParse(data);
+    if (!input.success) refuse('invalid', input.error.issues[0]?.message);
+    const email = auth.token.email ?? '';
+    return handle({ db: getFirestore(), uid: auth.uid, email, now: Date.now() }, input.data);
+  });
+}
