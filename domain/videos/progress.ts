@@ -1,0 +1,94 @@
+import type { ActionOf } from '../actions';
+import type { User } from '../documents/people';
+import type { Lesson, LessonProgress, PlayedRange } from '../documents/videos';
+import { recordId } from '../ids';
+import { percentOf } from '../percent';
+import { mergeRanges, playedSeconds, roundToMillisecond } from './ranges';
+
+export const WATCHED_PCT = 90;
+
+type Video = Pick<Lesson, 'id' | 'videoUrl' | 'durationSec'>;
+type Subject = { learner: Pick<User, 'id' | 'classId'>; lesson: Video };
+
+/** Whole seconds to play before the lesson counts as watched. */
+export function secondsStillNeeded(merged: PlayedRange[], durationSec: number): number {
+  const needed = (durationSec * WATCHED_PCT) / 100 - playedSeconds(merged);
+  return Math.max(0, Math.ceil(roundToMillisecond(needed)));
+}
+
+/** Never rounds up to 90 while the lesson is still unwatched. */
+export function playedPercent(merged: PlayedRange[], durationSec: number): number {
+  const percent = percentOf(playedSeconds(merged), durationSec);
+  return secondsStillNeeded(merged, durationSec) > 0 ? Math.min(percent, WATCHED_PCT - 1) : percent;
+}
+
+/** Replacing the video forgets what was played in the old one, but not that it was watched. */
+export function progressInCurrentVideo(progress: LessonProgress, lesson: Video): LessonProgress {
+  if (progress.videoUrl === lesson.videoUrl) return progress;
+  return {
+    ...progress,
+    videoUrl: lesson.videoUrl,
+    ranges: [],
+    watchedSec: 0,
+    positionSec: 0,
+    lastWatchedAt: null,
+  };
+}
+
+export function lessonPercent(progress: LessonProgress | null, lesson: Video): number {
+  if (!progress) return 0;
+  const { ranges, watched } = progressInCurrentVideo(progress, lesson);
+  return Math.max(playedPercent(ranges, lesson.durationSec), watched ? WATCHED_PCT : 0);
+}
+
+function newProgress({ learner, lesson }: Subject): LessonProgress {
+  return {
+    id: recordId(learner.id, lesson.id),
+    userId: learner.id,
+    classId: learner.classId,
+    lessonId: lesson.id,
+    videoUrl: lesson.videoUrl,
+    ranges: [],
+    watchedSec: 0,
+    positionSec: 0,
+    lastWatchedAt: null,
+    watched: false,
+    completedAt: null,
+    saved: false,
+    savedChangedAt: null,
+  };
+}
+
+/** A watch of a video that has since been replaced returns `progress` itself. */
+export function progressAfterWatch(
+  progress: LessonProgress | null,
+  watch: ActionOf<'watch'>,
+  subject: Subject,
+): LessonProgress | null {
+  const { videoUrl, durationSec } = subject.lesson;
+  if (watch.videoUrl !== videoUrl) return progress;
+
+  const before = progressInCurrentVideo(progress ?? newProgress(subject), subject.lesson);
+  const ranges = mergeRanges([...before.ranges, ...watch.ranges], durationSec);
+  const isLatest = before.lastWatchedAt === null || watch.at >= before.lastWatchedAt;
+  const completes = !before.watched && secondsStillNeeded(ranges, durationSec) === 0;
+  return {
+    ...before,
+    ranges,
+    watchedSec: Math.floor(playedSeconds(ranges)),
+    positionSec: isLatest ? Math.min(watch.positionSec, durationSec) : before.positionSec,
+    lastWatchedAt: isLatest ? watch.at : before.lastWatchedAt,
+    watched: before.watched || completes,
+    completedAt: completes ? watch.at : before.completedAt,
+  };
+}
+
+export function progressAfterBookmark(
+  progress: LessonProgress | null,
+  bookmark: ActionOf<'bookmark'>,
+  subject: Subject,
+): LessonProgress {
+  const before = progress ?? newProgress(subject);
+  if (before.savedChangedAt !== null && bookmark.at < before.savedChangedAt) return before;
+  return { ...before, saved: bookmark.saved, savedChangedAt: bookmark.at };
+}
