@@ -1,0 +1,20 @@
+import type { Message, Thread } from '../documents/chat';
+import type { User } from '../documents/people';
+
+export type Side = 'learner' | 'staff';
+
+/** Null for someone who has no part in the thread. */
+export function sideOf(user: Pick<User, 'id' | 'role'>, thread: Thread): Side | null {
+  if (user.id === thread.learnerId) return 'learner';
+  const isStaff =
+    thread.kind === 'support' ? user.role === 'support' : user.id === thread.teacherId;
+  return isStaff ? 'staff' : null;
+}
+
+/** A system message has no sender, and is for the learner. */
+export function addresseeOf(
+  message: Pick<Message, 'senderId'>,
+  thread: Pick<Thread, 'learnerId'>,
+): Side {
+  return message.senderId === thread.learnerId ? 'staff' : 'learner';
+}
