@@ -1,0 +1,5 @@
+export * from './backend';
+export * from './content';
+export * from './people';
+export * from './person';
+export * from './samples';

@@ -1,0 +1,102 @@
+import { DEFAULT_TIME_ZONE, mondayOf } from '@/domain/classTime';
+import type { Thread } from '@/domain/documents/chat';
+import type { SchoolClass, User } from '@/domain/documents/people';
+import { supportThreadId, teacherThreadId } from '@/domain/ids';
+
+import { daysFromToday, freshId, save } from './backend';
+import { aNewUser, type Person } from './person';
+
+export type TestClass = SchoolClass & { teacher: Person };
+export type Learner = Person & { classId: string; schoolClass: TestClass; teacher: Person };
+
+async function aUser(fields: Partial<User>) {
+  const person = await aNewUser(fields);
+  await save('users', {
+    id: person.id,
+    displayName: person.displayName,
+    email: person.email,
+    role: 'learner',
+    level: 'A1',
+    classId: null,
+    pastClassIds: [],
+    joinedOn: null,
+    dismissed: false,
+    currentPage: 1,
+    coins: 0,
+    language: 'en',
+    notify: { reminders: true, motivation: true, chat: true },
+    pushToken: null,
+    pushChannel: null,
+    lastActiveAt: null,
+    createdAt: Date.now(),
+    ...fields,
+  });
+  return person;
+}
+
+function aThread(learner: Person, fields: Pick<Thread, 'id' | 'kind'> & Partial<Thread>) {
+  return save('threads', {
+    learnerId: learner.id,
+    learnerName: learner.displayName,
+    teacherId: null,
+    teacherName: null,
+    learnerUnread: 0,
+    staffUnread: 0,
+    lastMessage: null,
+    lastMessageAt: null,
+    ...fields,
+  });
+}
+
+export function aTeacher(fields: Partial<User> = {}) {
+  return aUser({ role: 'teacher', displayName: 'Ayşe Arslan', ...fields });
+}
+
+export function aSupportAgent(fields: Partial<User> = {}) {
+  return aUser({ role: 'support', displayName: 'Selin Aydın', ...fields });
+}
+
+export async function aClass({ teacher, ...fields }: Partial<TestClass> = {}): Promise<TestClass> {
+  const owner = teacher ?? (await aTeacher());
+  const schoolClass = await save('classes', {
+    id: freshId(),
+    name: 'Evening A1',
+    teacherId: owner.id,
+    timeZone: DEFAULT_TIME_ZONE,
+    ...fields,
+  });
+  return { ...schoolClass, teacher: owner };
+}
+
+export async function aWaitingLearner(fields: Partial<User> = {}) {
+  const learner = await aUser({ displayName: 'Elif Yılmaz', ...fields });
+  await aThread(learner, { id: supportThreadId(learner.id), kind: 'support' });
+  await save('leaderboard', {
+    id: learner.id,
+    classId: fields.classId ?? null,
+    displayName: learner.displayName,
+    coins: fields.coins ?? 0,
+    reachedAt: 0,
+    week: mondayOf(daysFromToday(-30)),
+    weekCoins: 0,
+    weekReachedAt: 0,
+  });
+  return learner;
+}
+
+/** A learner who joined a month ago: in a class of their own, unless `inClass` names one. */
+export async function aLearner({
+  inClass,
+  ...fields
+}: Partial<User> & { inClass?: TestClass } = {}): Promise<Learner> {
+  const schoolClass = inClass ?? (await aClass());
+  const { id: classId, teacher } = schoolClass;
+  const learner = await aWaitingLearner({ classId, joinedOn: daysFromToday(-30), ...fields });
+  await aThread(learner, {
+    id: teacherThreadId(learner.id, teacher.id),
+    kind: 'teacher',
+    teacherId: teacher.id,
+    teacherName: teacher.displayName,
+  });
+  return { ...learner, classId, schoolClass, teacher };
+}
