@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs';
+
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+
+import { COLLECTIONS, sample, samplePath } from './samples';
+
+/** Each name is also that person's uid. `teacher` has class A, and `otherTeacher` class B. */
+export const PEOPLE = [
+  'learner',
+  'classmate',
+  'otherLearner',
+  'waiting',
+  'teacher',
+  'otherTeacher',
+  'support',
+  'signedOut',
+] as const;
+
+/** A `newcomer` has signed in, but has no user document. */
+export type Person = (typeof PEOPLE)[number] | 'newcomer';
+
+let environment: RulesTestEnvironment;
+const databases = new Map();
+
+export function databaseOf(person: Person) {
+  if (!databases.has(person)) {
+    const context =
+      person === 'signedOut'
+        ? environment.unauthenticatedContext()
+        : environment.authenticatedContext(person);
+    databases.set(person, context.firestore());
+  }
+  return databases.get(person);
+}
+
+/** Writes documents, by path, as the server does: past the rules. */
+export function store(documents: Record<string, object>) {
+  return environment.withSecurityRulesDisabled((context) => {
+    const database = context.firestore();
+    const batch = writeBatch(database);
+    for (const [path, fields] of Object.entries(documents)) batch.set(doc(database, path), fields);
+    return batch.commit();
+  });
+}
+
+export function aUser(role: string, classId: string | null) {
+  return { ...sample('users'), role, classId };
+}
+
+/** Leaves two classes, their people and one sample of every collection. */
+export async function resetSchool() {
+  await environment.clearFirestore();
+  await store({
+    ...Object.fromEntries(COLLECTIONS.map((name) => [samplePath(name), sample(name)])),
+    'classes/classB': sample('classes', 'otherTeacher'),
+    'users/classmate': aUser('learner', 'classA'),
+    'users/otherLearner': aUser('learner', 'classB'),
+    'users/waiting': aUser('learner', null),
+    'users/teacher': aUser('teacher', null),
+    'users/otherTeacher': aUser('teacher', null),
+    'users/support': aUser('support', null),
+  });
+}
+
+export async function openSchool() {
+  // The SDK logs every refused write, and most writes here are meant to be refused.
+  setLogLevel('silent');
+  environment = await initializeTestEnvironment({
+    // Test files run side by side, each in a project of its own.
+    projectId: `demo-sayfa-rules-${process.env.JEST_WORKER_ID}`,
+    firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+  });
+  await resetSchool();
+}
+
+export async function closeSchool() {
+  databases.clear();
+  await environment.cleanup();
+}
