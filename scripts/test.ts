@@ -1,10 +1,86 @@
-import { LOOPBACK, startEmulators } from './lib/emulators';
-import { runScript, start } from './lib/lifecycle';
-import { freePorts } from './lib/ports';
+import express from 'express';
+import getPort from 'get-port';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
-const [layer = 'unit', ...filters] = process.argv.slice(2);
+import { LOOPBACK } from '@/dev/backend';
+
+import { startBackend } from './lib/backend';
+import { runScript, start, temporaryFolder } from './lib/lifecycle';
+import { chromiumPath } from './lib/prerequisites';
+import { serve } from './lib/serve';
+
+const JEST_PROJECTS: Record<string, string[]> = {
+  unit: ['unit'],
+  rules: ['rules'],
+  functions: ['functions'],
+  screens: ['ios', 'android'],
+  ios: ['ios'],
+  android: ['android'],
+  e2e: [],
+  all: ['unit', 'rules', 'functions', 'ios', 'android'],
+};
+
+type Tally = { exitCode: number; passed: number; failed: number };
+
+const [layer = 'all', ...filters] = process.argv.slice(2);
+
+function readReport(file: string): string {
+  if (!existsSync(file)) throw new Error('The test run ended without a report.');
+  return readFileSync(file, 'utf8');
+}
+
+async function runJest(projects: string[]): Promise<Tally> {
+  const reportFile = join(temporaryFolder(), 'jest.json');
+  const args = [
+    ...filters,
+    '--json',
+    `--outputFile=${reportFile}`,
+    '--selectProjects',
+    ...projects,
+  ];
+  const exitCode = await start('jest', args).exitCode;
+  const report = JSON.parse(readReport(reportFile));
+  const failed = report.numFailedTests + report.numRuntimeErrorTestSuites;
+  return { exitCode, passed: report.numPassedTests, failed };
+}
+
+async function servePreview(): Promise<string> {
+  const folder = temporaryFolder();
+  const args = ['export', 'dev', '--platform=web', '--no-minify', `--output-dir=${folder}`];
+  const exported = start('expo', args, { stdio: ['ignore', 'ignore', 'inherit'] });
+  if ((await exported.exitCode) !== 0) throw new Error('The browser preview did not build.');
+
+  const port = await getPort();
+  await serve(express().use(express.static(folder)), LOOPBACK, port);
+  return `http://${LOOPBACK}:${port}`;
+}
+
+async function runPlaywright(previewUrl: string): Promise<Tally> {
+  const reportFile = join(temporaryFolder(), 'playwright.json');
+  const env = { ...process.env, PREVIEW_URL: previewUrl, PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile };
+  const exitCode = await start('playwright', ['test', ...filters], { env }).exitCode;
+  const { stats, errors } = JSON.parse(readReport(reportFile));
+  return { exitCode, passed: stats.expected, failed: stats.unexpected + errors.length };
+}
 
 runScript(async () => {
-  if (layer !== 'unit') await startEmulators({ host: LOOPBACK, ports: await freePorts() });
-  return start('jest', [...filters, '--maxWorkers=2', '--selectProjects', layer]).exitCode;
+  const projects = JEST_PROJECTS[layer];
+  if (!projects) throw new Error(`There is no test layer named ${layer}.`);
+  const inBrowser = layer === 'e2e' || layer === 'all';
+  if (inBrowser) process.env.CHROMIUM = chromiumPath();
+
+  const [previewUrl] = await Promise.all([
+    inBrowser && servePreview(),
+    layer !== 'unit' && startBackend(),
+  ]);
+
+  const tallies: Tally[] = [];
+  if (projects.length > 0) tallies.push(await runJest(projects));
+  if (previewUrl) tallies.push(await runPlaywright(previewUrl));
+
+  const passed = tallies.reduce((total, tally) => total + tally.passed, 0);
+  const failed = tallies.reduce((total, tally) => total + tally.failed, 0);
+  console.log(`\n${passed} passed, ${failed} failed`);
+  return Math.max(...tallies.map((tally) => tally.exitCode));
 });

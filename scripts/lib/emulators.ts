@@ -4,14 +4,12 @@ import { cpSync, mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { type Backend, PROJECT_ID } from '@/dev/backend';
+import { type Backend, LOOPBACK, PROJECT_ID } from '@/dev/backend';
 import deployed from '@/firebase.json';
 
 import { functionsBundle } from './functionsBundle';
 import { onStop, start, type Started, temporaryFolder } from './lifecycle';
 import { requireEmulatorTools } from './prerequisites';
-
-export const LOOPBACK = '127.0.0.1';
 
 const LAST_START_UP_LINE = 'Issues? Report them';
 const ROUTINE_LINE = /^i {2}|Callable request verification passed|^\s*$/;

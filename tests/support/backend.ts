@@ -3,7 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { PROJECT_ID } from '@/dev/backend';
+import { LOOPBACK, PROJECT_ID } from '@/dev/backend';
 import { addDays, classDay, DEFAULT_TIME_ZONE } from '@/domain/classTime';
 import { type CollectionName, type DocumentOf, parseDocument } from '@/domain/collections';
 import { readAll, readOne, storedFields } from '@/functions/src/documents';
@@ -12,7 +12,7 @@ if (!process.env.SAYFA_PORTS) {
   throw new Error('These tests need the emulators: start them with `npm run test:LAYER`.');
 }
 
-export const backend = { host: '127.0.0.1', ports: JSON.parse(process.env.SAYFA_PORTS) };
+export const backend = { host: LOOPBACK, ports: JSON.parse(process.env.SAYFA_PORTS) };
 
 const app = initializeApp({ projectId: PROJECT_ID });
 export const db = getFirestore(app);

@@ -11,6 +11,9 @@ import {
 
 import { auth, backend, freshId, read } from './backend';
 
+// Taken now, so that other people stay connected while a test takes the app offline.
+const { fetch } = globalThis;
+
 const { host, ports } = backend;
 const SIGN_IN_URL = `http://${host}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithIdp?key=demo`;
 const FUNCTIONS_URL = `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`;

@@ -1,0 +1,35 @@
+import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+
+import type { Account } from '@/dev/accounts';
+
+import { backend, freshId } from './backend';
+
+/** Opens the app in a browser context of its own: signed in as `person`, or signed out if null. */
+type OpenApp = (person: Account | null, options?: BrowserContextOptions) => Promise<Page>;
+
+export { expect };
+
+export const test = base.extend<{ openApp: OpenApp }>({
+  openApp: async ({ browser }, runTest) => {
+    const pages: Page[] = [];
+    const uncaughtErrors: string[] = [];
+
+    await runTest(async (person, options) => {
+      const page = await browser.newPage(options);
+      pages.push(page);
+      page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+
+      const launch = { ports: backend.ports, mediaClient: freshId() };
+      await page.addInitScript((settings) => (globalThis.sayfaLaunch = settings), launch);
+      await page.goto('/');
+      if (person) {
+        const account = { id: person.id, displayName: person.displayName, email: person.email };
+        await page.evaluate((chosen) => globalThis.sayfa.signInAs(chosen), account);
+      }
+      return page;
+    });
+
+    await Promise.all(pages.map((page) => page.context().close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,106 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
+import { deleteApp, getApps } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { AppState, type AppStateStatus, DeviceEventEmitter } from 'react-native';
+
+import { App } from '@/app/App';
+import type { Account } from '@/dev/accounts';
+import { connectToEmulators, signInAs } from '@/dev/connectToEmulators';
+import { FakeMediaStore } from '@/dev/FakeMediaStore';
+import { FakePushService } from '@/dev/FakePushService';
+import { PhoneDatePicker } from '@/services/phone/PhoneDatePicker';
+import { authStorage } from '@/services/storage';
+
+import { backend, freshId } from '../backend';
+import { resetClock } from './clock';
+import { memoryFiles, memoryMediaCache } from './device';
+import { setConnected, useNetInfo } from './mocks/netInfo';
+
+const onlineFetch = globalThis.fetch;
+const offlineFetch = () => Promise.reject(new TypeError('Network request failed'));
+
+function setOnline(online: boolean) {
+  globalThis.fetch = online ? onlineFetch : offlineFetch;
+  setConnected(online);
+}
+
+function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  return act(async () => DeviceEventEmitter.emit('appState:change', state));
+}
+
+async function connect() {
+  const firebase = connectToEmulators(backend, getReactNativePersistence(authStorage));
+  if (!useNetInfo.getState().isConnected) await disableNetwork(firebase.db);
+  return firebase;
+}
+
+async function quit() {
+  await cleanupAsync();
+  await Promise.all(getApps().map(deleteApp));
+}
+
+beforeEach(async () => {
+  resetClock();
+  setOnline(true);
+  AppState.currentState = 'active';
+  AppState.addEventListener = (event, listener) =>
+    DeviceEventEmitter.addListener(`appState:${event}`, listener);
+  await AsyncStorage.clear();
+});
+
+afterEach(quit);
+
+type Options = {
+  /** Who is signed in when the app starts. */
+  as?: Account;
+  /** Who the provider's button signs in. */
+  signsInAs?: Account;
+  push?: FakePushService;
+};
+
+/** Starts the whole app on a phone with empty storage, against the emulators. */
+export async function renderApp({
+  as,
+  signsInAs = as,
+  push = new FakePushService(),
+}: Options = {}) {
+  let firebase = await connect();
+  const files = memoryFiles();
+  const services = {
+    signIn: jest.fn(async () => signsInAs && signInAs(firebase.auth, signsInAs)),
+    mediaStore: new FakeMediaStore(backend, files, freshId()),
+    mediaCache: memoryMediaCache(),
+    files,
+    push,
+    reportError: jest.fn(),
+    DatePicker: PhoneDatePicker,
+  };
+  const launch = () => renderAsync(<App services={{ ...services, firebase }} />);
+
+  if (as) await signInAs(firebase.auth, as);
+  await launch();
+
+  return {
+    ...services,
+    signInAs: (account: Account) => act(() => signInAs(firebase.auth, account)),
+    background: () => setAppState('background'),
+    foreground: () => setAppState('active'),
+    async goOffline() {
+      await disableNetwork(firebase.db);
+      await act(async () => setOnline(false));
+    },
+    async goOnline() {
+      await enableNetwork(firebase.db);
+      await act(async () => setOnline(true));
+    },
+    /** With the same storage, and still offline if it was. */
+    async restart() {
+      await quit();
+      firebase = await connect();
+      await launch();
+    },
+  };
+}
