@@ -3,20 +3,8 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import type { Day } from '@/domain/fields';
-
 import type { DatePickerProps } from '../types';
-
-// The calendar is drawn in the phone's zone, so a day goes in and comes out in that zone too.
-function noonOn(day: Day): Date {
-  const utc = new Date(day);
-  return new Date(utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate(), 12);
-}
-
-function dayOf(date: Date): Day {
-  const utc = new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
-  return utc.toISOString().slice(0, 10);
-}
+import { dayOf, noonOn } from './calendarDay';
 
 /** Opened by hand: the library's component resets the dialog whenever a callback changes. */
 function CalendarDialog({ value, earliest, onPick, onCancel }: DatePickerProps): null {
