@@ -6,9 +6,8 @@ export type Side = 'learner' | 'staff';
 /** Null for someone who has no part in the thread. */
 export function sideOf(user: Pick<User, 'id' | 'role'>, thread: Thread): Side | null {
   if (user.id === thread.learnerId) return 'learner';
-  const isStaff =
-    thread.kind === 'support' ? user.role === 'support' : user.id === thread.teacherId;
-  return isStaff ? 'staff' : null;
+  if (thread.kind === 'support') return user.role === 'support' ? 'staff' : null;
+  return user.role === 'teacher' && user.id === thread.teacherId ? 'staff' : null;
 }
 
 /** A system message has no sender, and is for the learner. */

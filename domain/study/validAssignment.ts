@@ -1,7 +1,6 @@
 import type { z } from 'zod/v3';
 
 import { type CallableInput, callableInputs } from '../callables';
-import { sameTypedText } from '../typed-text/sameTypedText';
 
 export type AssignmentInput = CallableInput<'saveAssignment'>;
 export type QuestionInput = AssignmentInput['questions'][number];
@@ -12,7 +11,6 @@ export type AssignmentProblem =
   | 'tooFewOptions'
   | 'repeatedOption'
   | 'answerNotAnOption'
-  | 'answerHasNoWords'
   | 'audioMissing';
 
 type Fault = { problem: AssignmentProblem; path: (string | number)[] };
@@ -21,9 +19,7 @@ const FEWEST_OPTIONS = 2;
 const AUDIO_FIELDS = ['audioTrUrl', 'audioEnUrl'] as const;
 
 function answerFaults({ kind, options, answer }: QuestionInput): Fault[] {
-  if (kind === 'typed') {
-    return sameTypedText(answer, '') ? [{ problem: 'answerHasNoWords', path: ['answer'] }] : [];
-  }
+  if (kind === 'typed') return [];
   if (options.length < FEWEST_OPTIONS) return [{ problem: 'tooFewOptions', path: ['options'] }];
   if (new Set(options).size < options.length) {
     return [{ problem: 'repeatedOption', path: ['options'] }];

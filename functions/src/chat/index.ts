@@ -1,1 +1,3 @@
-export {};
+export { markThreadRead } from './markThreadRead';
+export { onMessage } from './onMessage';
+export { remindToWatch } from './remindToWatch';

@@ -7,7 +7,7 @@ import { recordId } from '@/domain/ids';
 import { isMotivationDue, MOTIVATION_CATCH_UP_DAYS } from '@/domain/motivation/schedule';
 
 import { readAll, readOne, storedFields } from '../documents';
-import { learnersOf } from '../people/learnersOf';
+import { learnersOf } from '../people/roster';
 import { pushTo } from '../push/pushTo';
 import type { PushSender } from '../push/types';
 import { PUSH_WORDING } from '../push/wording';

@@ -7,7 +7,7 @@ import { isReminderDue } from '@/domain/study/reminderTime';
 
 import { postReminder } from '../chat/postReminder';
 import { readAll, readOne } from '../documents';
-import { learnersOf } from '../people/learnersOf';
+import { learnersOf } from '../people/roster';
 import { attemptEach } from './attemptEach';
 import { untilFinished } from './untilFinished';
 

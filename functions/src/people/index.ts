@@ -1,1 +1,6 @@
-export {};
+export { deleteAccount } from './deleteAccount';
+export { dismissLearners } from './dismissLearners';
+export { placeLearners } from './placeLearners';
+export { register } from './register';
+export { rename } from './rename';
+export { setPageAndLevel } from './setPageAndLevel';

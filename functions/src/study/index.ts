@@ -1,1 +1,4 @@
-export {};
+export { confirmSubmission } from './confirmSubmission';
+export { deleteAssignment } from './deleteAssignment';
+export { lockSubmission } from './lockSubmission';
+export { saveAssignment } from './saveAssignment';

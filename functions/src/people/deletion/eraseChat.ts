@@ -1,0 +1,43 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { refreshThread } from '../../chat/refreshThread';
+import { deleteAll } from './deleteAll';
+
+async function eraseThreads(
+  db: Firestore,
+  side: 'learnerId' | 'teacherId',
+  uid: string,
+): Promise<void> {
+  const threads = await db.collection('threads').where(side, '==', uid).select().get();
+  await Promise.all(
+    threads.docs.map(async ({ ref }) => {
+      // Emptied first: `recursiveDelete` drops the thread even when it fails on a message, and a
+      // second attempt would then not find that message.
+      await deleteAll(ref.collection('messages'));
+      await db.recursiveDelete(ref);
+    }),
+  );
+}
+
+/** A support agent's replies stand in threads that belong to the learners, and those stay. */
+async function eraseReplies(db: Firestore, uid: string): Promise<void> {
+  const replies = await db
+    .collectionGroup('messages')
+    .where('senderId', '==', uid)
+    .select('threadId')
+    .get();
+  const threadIds = new Set<string>(replies.docs.map((reply) => reply.get('threadId')));
+  await Promise.all(
+    [...threadIds].map(async (threadId) => {
+      const messages = db.collection('threads').doc(threadId).collection('messages');
+      await deleteAll(messages.where('senderId', '==', uid));
+      await refreshThread(db, threadId);
+    }),
+  );
+}
+
+export async function eraseChat(db: Firestore, uid: string): Promise<void> {
+  await eraseThreads(db, 'learnerId', uid);
+  await eraseThreads(db, 'teacherId', uid);
+  await eraseReplies(db, uid);
+}
