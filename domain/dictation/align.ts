@@ -1,17 +1,21 @@
+import { percentOf } from '../percent';
+
 export type Mark = 'right' | 'wrong' | 'missing' | 'extra';
 
 const PAIR = 1;
 const MISSING = 2;
 const EXTRA = 3;
 
-/** From 0 to 1: how much of the longer word is a beginning or an ending that both share. */
+/** The percentage of the longer word that is a beginning or an ending of both. */
 function likeness(a: string, b: string): number {
-  const shorter = a.length < b.length ? a.length : b.length;
+  if (a[0] !== b[0] && a[a.length - 1] !== b[b.length - 1]) return 0;
+
+  const shorter = Math.min(a.length, b.length);
   let start = 0;
   while (start < shorter && a[start] === b[start]) start++;
   let end = 0;
   while (start + end < shorter && a[a.length - 1 - end] === b[b.length - 1 - end]) end++;
-  return (start + end) / (a.length + b.length - shorter);
+  return percentOf(start + end, Math.max(a.length, b.length));
 }
 
 /** Cell `row * width + column` is the edit distance between that many expected and typed words. */
@@ -47,33 +51,36 @@ function bestSteps(expected: string[], typed: string[]): Uint8Array {
   const width = typed.length + 1;
   const distances = distanceTable(expected, typed);
   const steps = new Uint8Array(distances.length);
-  const scores = new Float64Array(distances.length).fill(-1);
+  const scores = new Int32Array(distances.length).fill(-1);
   scores[scores.length - 1] = 0;
 
-  function offer(cell: number, step: number, score: number): void {
-    if (score <= (scores[cell] ?? 0)) return;
-    scores[cell] = score;
-    steps[cell] = step;
-  }
+  let cell = scores.length - 1;
+  for (let row = expected.length; row >= 0; row--) {
+    const word = expected[row - 1];
+    for (let column = typed.length; column >= 0; column--, cell--) {
+      const score = scores[cell] ?? -1;
+      if (score < 0) continue;
 
-  for (let cell = scores.length - 1; cell > 0; cell--) {
-    const score = scores[cell] ?? 0;
-    if (score < 0) continue;
+      const oneLess = (distances[cell] ?? 0) - 1;
+      const above = cell - width;
+      if (row > 0 && score > (scores[above] ?? -1) && distances[above] === oneLess) {
+        scores[above] = score;
+        steps[above] = MISSING;
+      }
+      if (column === 0) continue;
 
-    const column = cell % width;
-    const row = (cell - column) / width;
-    const oneLess = (distances[cell] ?? 0) - 1;
-    if (row > 0 && distances[cell - width] === oneLess) offer(cell - width, MISSING, score);
-    if (column > 0 && distances[cell - 1] === oneLess) offer(cell - 1, EXTRA, score);
-    if (row === 0 || column === 0) continue;
+      const left = cell - 1;
+      if (score > (scores[left] ?? -1) && distances[left] === oneLess) {
+        scores[left] = score;
+        steps[left] = EXTRA;
+      }
 
-    const diagonal = cell - width - 1;
-    const word = expected[row - 1] ?? '';
-    const typedWord = typed[column - 1] ?? '';
-    if (word === typedWord) {
-      offer(diagonal, PAIR, score + 1);
-    } else if (distances[diagonal] === oneLess) {
-      offer(diagonal, PAIR, score + likeness(word, typedWord));
+      const diagonal = above - 1;
+      const typedWord = typed[column - 1];
+      if (word && typedWord && (distances[diagonal] === oneLess || word === typedWord)) {
+        scores[diagonal] = score + (word === typedWord ? 100 : likeness(word, typedWord));
+        steps[diagonal] = PAIR;
+      }
     }
   }
   return steps;

@@ -1,0 +1,32 @@
+import { dictationFormSchema } from './dictationForm';
+
+function issuesWith(changes) {
+  const form = {
+    level: 'A1',
+    audioUrl: 'teacher/clip',
+    durationSec: 4,
+    transcript: 'I like tea.',
+    otherWordings: [],
+  };
+  return dictationFormSchema.safeParse({ ...form, ...changes }).error?.issues ?? [];
+}
+
+test('a transcript with no words is refused', () => {
+  expect(issuesWith({ transcript: '… ?!' })).toMatchObject([{ params: { problem: 'noWords' } }]);
+});
+
+test('a transcript may have 120 words', () => {
+  expect(issuesWith({ transcript: 'tea '.repeat(120) })).toEqual([]);
+});
+
+test('a longer transcript is refused with the limit', () => {
+  expect(issuesWith({ transcript: 'tea '.repeat(121) })).toMatchObject([
+    { params: { problem: 'tooManyWords', limit: 120 } },
+  ]);
+});
+
+test('a fault in another wording is reported on that wording', () => {
+  expect(issuesWith({ otherWordings: ['I love tea', '!'] })).toMatchObject([
+    { path: ['otherWordings', 1] },
+  ]);
+});

@@ -1,0 +1,19 @@
+import { z } from 'zod/v3';
+
+import { dictationItemSchema } from '../documents/practice';
+import { LIMITS } from '../limits';
+import { splitWords } from '../typed-text/splitWords';
+
+export const wordingSchema = dictationItemSchema.shape.transcript
+  .refine((text) => splitWords(text).length > 0, { params: { problem: 'noWords' } })
+  .refine((text) => splitWords(text).length <= LIMITS.transcriptWords, {
+    params: { problem: 'tooManyWords', limit: LIMITS.transcriptWords },
+  });
+
+export const dictationFormSchema = dictationItemSchema
+  .pick({ level: true, audioUrl: true, durationSec: true })
+  .extend({
+    transcript: wordingSchema,
+    otherWordings: z.array(wordingSchema).max(LIMITS.otherWordings),
+  });
+export type DictationForm = z.infer<typeof dictationFormSchema>;

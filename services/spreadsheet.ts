@@ -1,0 +1,80 @@
+import { unzipSync, zipSync } from 'fflate';
+import readXlsxFile, { type Row as WorkbookRow } from 'read-excel-file/universal';
+
+import { LIMITS, MEGABYTE } from '@/domain/limits';
+import { readText } from '@/domain/sentences/import/readText';
+import type { Reading, Row } from '@/domain/sentences/import/types';
+
+const XLSX_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** Both an .xls file and an .xlsx file with a password begin so. */
+const OLD_OR_LOCKED_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+
+/** Several times what the longest allowed import takes, and little enough for a cheap phone. */
+const MOST_UNPACKED_BYTES = 20 * MEGABYTE;
+
+function startsWith(bytes: Uint8Array, signature: number[]): boolean {
+  return signature.every((byte, index) => bytes[index] === byte);
+}
+
+/**
+ * read-excel-file hands any compressed part of over 512 KB to a web worker, and Hermes has none.
+ * It needs no worker for a workbook that is stored uncompressed. Null when that would be too large.
+ */
+function withoutCompression(workbook: Uint8Array): Uint8Array | null {
+  let unpackedBytes = 0;
+  const parts = unzipSync(workbook, {
+    filter: ({ originalSize }) => {
+      unpackedBytes += originalSize;
+      return unpackedBytes <= MOST_UNPACKED_BYTES;
+    },
+  });
+  return unpackedBytes <= MOST_UNPACKED_BYTES ? zipSync(parts, { level: 0 }) : null;
+}
+
+function toRow(values: WorkbookRow, index: number): Row {
+  const dateCells: number[] = [];
+  const cells = values.map((value, position) => {
+    if (!(value instanceof Date)) return String(value ?? '');
+    dateCells.push(position);
+    return value.toISOString();
+  });
+  return { line: index + 1, cells, dateCells };
+}
+
+async function readWorkbook(bytes: Uint8Array): Promise<Reading> {
+  try {
+    const uncompressed = withoutCompression(bytes);
+    if (!uncompressed) return { ok: false, problem: 'fileTooLarge' };
+
+    const workbook = await readXlsxFile(uncompressed);
+    const sheets = workbook.map(({ sheet, data }) => ({
+      name: workbook.length > 1 ? sheet : null,
+      rows: data.map(toRow),
+    }));
+    return { ok: true, sheets };
+  } catch {
+    return { ok: false, problem: 'damagedWorkbook' };
+  }
+}
+
+function decodeUtf8(bytes: Uint8Array): string | null {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+/** Reads a CSV or .xlsx file by its content, since pickers report names and types unreliably. */
+export async function readSpreadsheet(file: ArrayBuffer): Promise<Reading> {
+  if (file.byteLength > LIMITS.importBytes) return { ok: false, problem: 'fileTooLarge' };
+
+  const bytes = new Uint8Array(file);
+  if (startsWith(bytes, XLSX_SIGNATURE)) return readWorkbook(bytes);
+  if (startsWith(bytes, OLD_OR_LOCKED_SIGNATURE)) {
+    return { ok: false, problem: 'oldOrLockedWorkbook' };
+  }
+
+  const text = decodeUtf8(bytes);
+  return text === null ? { ok: false, problem: 'notUtf8' } : readText(text);
+}
