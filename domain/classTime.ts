@@ -6,19 +6,20 @@ export const DAY_MS = 24 * HOUR_MS;
 export const WEEKDAY = { monday: 1, tuesday: 2, thursday: 4, friday: 5 } as const;
 
 // Building a formatter takes milliseconds on Hermes; using one does not.
-const clocks = new Map<string, Intl.DateTimeFormat>();
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+export function dateFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  const key = JSON.stringify([locale, options]);
+  const format = formats.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  formats.set(key, format);
+  return format;
+}
 
 function clockFor(timeZone: string): Intl.DateTimeFormat {
-  const clock =
-    clocks.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-  clocks.set(timeZone, clock);
-  return clock;
+  return dateFormat('en-GB', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
 }
 
 export function isTimeZone(text: string): boolean {
