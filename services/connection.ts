@@ -1,0 +1,46 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { AppState } from 'react-native';
+
+import { NoConnectionError } from './errors';
+import type { Services } from './types';
+
+export const PATIENCE_MS = 20_000;
+
+/** Tells React Query, and through it the rest of the app, about signal and foreground. */
+export function watchConnection({ firebase, reportError }: Services): () => void {
+  // Our own requests show whether the server can be reached, so no third party is pinged.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    onlineManager.setOnline(isConnected !== false);
+  });
+
+  // Left alone, Firestore sits out a back-off of up to a minute after the signal returns.
+  const stopRestarting = onlineManager.subscribe((online) => {
+    if (online)
+      Promise.all([disableNetwork(firebase.db), enableNetwork(firebase.db)]).catch(reportError);
+  });
+
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+  });
+
+  return () => {
+    stopNetInfo();
+    stopRestarting();
+    appState.remove();
+  };
+}
+
+export function requireConnection(): void {
+  if (!onlineManager.isOnline()) throw new NoConnectionError();
+}
+
+/** For work that hangs on a bad signal instead of failing. The work itself is not cancelled. */
+export function withPatience<Result>(work: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new NoConnectionError()), PATIENCE_MS);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
