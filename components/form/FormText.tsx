@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+
+import { Field, Input } from '../ui';
+import type { FormFieldProps } from './fieldProps';
+
+export function FormText<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  ...input
+}: FormFieldProps<Values, Output> & TextInputProps): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <Input
+        ref={ref}
+        label={label}
+        value={value}
+        invalid={fieldState.invalid}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...input}
+      />
+    </Field>
+  );
+}

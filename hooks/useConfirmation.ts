@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+
+type Question = { title: string; body: string; action: string; destructive?: boolean };
+type OpenQuestion = Question & { answer: (confirmed: boolean) => void };
+
+export const useConfirmation = create<{ question: OpenQuestion | null }>(() => ({
+  question: null,
+}));
+
+/** Do not ask while a sheet is open: iOS shows one at a time. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    function answer(confirmed: boolean): void {
+      useConfirmation.setState({ question: null });
+      resolve(confirmed);
+    }
+    useConfirmation.setState({ question: { ...question, answer } });
+  });
+}

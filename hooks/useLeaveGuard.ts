@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { askToConfirm } from './useConfirmation';
+
+/** Asks before unsaved changes are left behind. Gives a function that leaves without asking. */
+export function useLeaveGuard(hasChanges: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const finished = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const question = { ...t('common.discard', { returnObjects: true }), destructive: true };
+    if (finished.current || (await askToConfirm(question))) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    finished.current = true;
+    navigation.goBack();
+  };
+}

@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { useSession } from '@/contexts/session';
+import type { DocumentOf, MirroredName } from '@/domain/collections';
+import type { Filters } from '@/services/mirror';
+import { mirrorQuery } from '@/services/queries';
+
+import type { Loadable } from './loadable';
+
+/**
+ * The phone's copy of these documents at once, in no set order and without the deleted ones.
+ * It asks for changes when its screen comes into view, and rests while the screen is covered.
+ */
+export function useMirror<Name extends MirroredName>(
+  name: Name,
+  filters: Filters,
+): Loadable<DocumentOf<Name>[]> {
+  const query = mirrorQuery(useSession(), name, filters);
+  const { data, error, refetch } = useQuery({ ...query, subscribed: useIsFocused() });
+  return { data: data?.documents, error, refetch };
+}

@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TFunction } from 'i18next';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ZodIssueOptionalMessage, ZodType, ZodTypeDef } from 'zod/v3';
+
+/** Words for a schema's own refinements, by the name in their `params.problem`. */
+type Problems = Record<string, string>;
+
+function issueText(issue: ZodIssueOptionalMessage, problems: Problems, t: TFunction): string {
+  switch (issue.code) {
+    case 'custom':
+      return problems[issue.params?.problem] ?? t('errors.field.invalid');
+    case 'invalid_type':
+      return ['nan', 'float'].includes(issue.received)
+        ? t('errors.field.wholeNumber')
+        : t('errors.field.required');
+    case 'too_small':
+      return issue.type === 'string'
+        ? t('errors.field.required')
+        : t('errors.field.tooLow', { limit: issue.minimum });
+    case 'too_big':
+      return t(issue.type === 'string' ? 'errors.field.tooLong' : 'errors.field.tooHigh', {
+        limit: issue.maximum,
+      });
+    default:
+      return t('errors.field.invalid');
+  }
+}
+
+/** A form checked by a domain schema, with its errors in the person's language. */
+export function useZodForm<Input extends FieldValues, Output>(
+  schema: ZodType<Output, ZodTypeDef & { typeName: string }, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+  problems: Problems = {},
+): UseFormReturn<Input, unknown, Output> {
+  const { t } = useTranslation();
+  return useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, {
+      path: [],
+      async: true,
+      errorMap: (issue) => ({ message: issueText(issue, problems, t) }),
+    }),
+  });
+}
