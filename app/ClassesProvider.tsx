@@ -1,0 +1,66 @@
+import { focusManager } from '@tanstack/react-query';
+import { where } from 'firebase/firestore';
+import { type ReactElement, type ReactNode, useMemo, useSyncExternalStore } from 'react';
+import { z } from 'zod/v3';
+
+import { ClassesContext } from '@/contexts/classes';
+import { useUser } from '@/contexts/session';
+import { classDay, DEFAULT_TIME_ZONE } from '@/domain/classTime';
+import type { SchoolClass, User } from '@/domain/documents/people';
+import { compareNames } from '@/domain/names';
+import { useLive } from '@/hooks/useLive';
+import { useStored } from '@/hooks/useStored';
+import type { Database, Watcher } from '@/services/database';
+
+import { AccountLoading } from './sign-in/AccountLoading';
+
+const CLOCK_CHECK_MS = 30_000;
+
+export function ClassesProvider({ children }: { children: ReactNode }): ReactElement {
+  const user = useUser();
+  const classes = useLive<SchoolClass[]>(
+    ['classes', user.role, user.classId],
+    (database, watcher) => watchClasses(database, user, watcher),
+    { keep: true },
+  );
+  const [chosenId, choose] = useStored('chosenClass', z.string(), '');
+
+  const all = classes.data;
+  const current = all?.find(({ id }) => id === chosenId) ?? all?.[0] ?? null;
+  const timeZone = current?.timeZone ?? DEFAULT_TIME_ZONE;
+  const today = useSyncExternalStore(watchClock, () => classDay(Date.now(), timeZone));
+  const value = useMemo(
+    () => all && { all, current, choose, timeZone, today },
+    [all, current, choose, timeZone, today],
+  );
+
+  if (!value) return <AccountLoading from={classes} />;
+  return <ClassesContext value={value}>{children}</ClassesContext>;
+}
+
+function watchClasses(
+  database: Database,
+  user: User,
+  { next, error }: Watcher<SchoolClass[]>,
+): (() => void) | void {
+  if (user.role === 'teacher') {
+    return database.watchList('classes', [where('teacherId', '==', user.id)], {
+      error,
+      next: (found) => next(found.sort((first, second) => compareNames(first.name, second.name))),
+    });
+  }
+  if (!user.classId) return next([]);
+  return database.watchOne('classes', user.classId, {
+    error,
+    next: (found) => next(found ? [found] : []),
+  });
+}
+
+function watchClock(check: () => void): () => void {
+  const timer = setInterval(check, CLOCK_CHECK_MS);
+  const stopOnForeground = focusManager.subscribe(check);
+  return () => {
+    clearInterval(timer);
+    stopOnForeground();
+  };
+}

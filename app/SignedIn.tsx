@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { UserContext, useSession } from '@/contexts/session';
+import type { User } from '@/domain/documents/people';
+import type { Loadable } from '@/hooks/loadable';
+import { useLive } from '@/hooks/useLive';
+import { showToast } from '@/hooks/useToast';
+
+import { ClassesProvider } from './ClassesProvider';
+import { Navigation } from './navigation/Navigation';
+import { AccountLoading } from './sign-in/AccountLoading';
+import { WelcomeScreen } from './sign-in/WelcomeScreen';
+
+export function SignedIn(): ReactElement {
+  const account = useAccount();
+  useRefusalNotice();
+
+  const user = account.data;
+  if (user === undefined) return <AccountLoading from={account} />;
+  if (user === null) return <WelcomeScreen />;
+  return (
+    <UserContext value={user}>
+      {/* Another role or class starts again from Home: the open screens belong to the old one. */}
+      <ClassesProvider key={`${user.role}/${user.classId}`}>
+        <Navigation />
+      </ClassesProvider>
+    </UserContext>
+  );
+}
+
+/** Null until the person has given their name and level. */
+function useAccount(): Loadable<User | null> {
+  const { uid, outbox } = useSession();
+  return useLive<User | null>(
+    ['users', uid],
+    (database, { next, error }) =>
+      database.watchOne('users', uid, {
+        error,
+        next: (user) => {
+          if (user) outbox.noteBalance(user.coins);
+          next(user);
+        },
+      }),
+    { keep: true },
+  );
+}
+
+function useRefusalNotice(): void {
+  const { t } = useTranslation();
+  const { outbox } = useSession();
+  const refusal = useStore(outbox.state, (state) => state.refusal);
+  useEffect(() => {
+    if (!refusal) return;
+    showToast(t('errors.notCounted', { reason: t(`errors.refused.${refusal}`) }), 'wrong');
+    outbox.state.setState({ refusal: null });
+  }, [outbox, refusal, t]);
+}

@@ -1,0 +1,50 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { Screen } from '@/components/ui';
+import { PhoneStorageContext, useServices } from '@/contexts/services';
+import { SessionContext } from '@/contexts/session';
+import { restoreLanguage } from '@/services/language';
+import { createSessionStore, followSignIn } from '@/services/sessionStore';
+import { openStorage, type Storage } from '@/services/storage';
+
+import { SignInScreen } from './sign-in/SignInScreen';
+import { SignedIn } from './SignedIn';
+
+/** Opens what is on the phone, then shows the sign-in screen or the signed-in person's app. */
+export function Startup(): ReactElement {
+  const services = useServices();
+  const [sessionStore] = useState(createSessionStore);
+  const [phoneStorage, setPhoneStorage] = useState<Storage | null>(null);
+  const state = useStore(sessionStore);
+
+  useEffect(() => {
+    openStorage('phone', services.reportError)
+      .then(async (opened) => {
+        await restoreLanguage(opened);
+        setPhoneStorage(opened);
+      })
+      .catch((error: unknown) => sessionStore.setState({ status: 'failed', error }, true));
+  }, [services, sessionStore]);
+
+  useEffect(() => {
+    if (phoneStorage) return followSignIn(sessionStore, services, phoneStorage);
+  }, [phoneStorage, services, sessionStore]);
+
+  if (state.status === 'failed') throw state.error;
+  if (state.status === 'starting') return <Screen>{null}</Screen>;
+  return (
+    <PhoneStorageContext value={phoneStorage}>
+      {state.status === 'signedOut' ? (
+        <SignInScreen />
+      ) : (
+        <SessionContext key={state.session.uid} value={state.session}>
+          <QueryClientProvider client={state.session.queryClient}>
+            <SignedIn />
+          </QueryClientProvider>
+        </SessionContext>
+      )}
+    </PhoneStorageContext>
+  );
+}

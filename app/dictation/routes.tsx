@@ -1,0 +1,5 @@
+import { Stack } from '@/app/navigation/stack';
+
+export type DictationRoutes = { DictationList: undefined };
+
+export const dictationScreens = <Stack.Group>{null}</Stack.Group>;

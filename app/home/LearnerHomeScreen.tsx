@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { CoinCounter } from '@/components/Coins';
+import { Header, Screen, Scroll, TileRow } from '@/components/ui';
+import { useUser } from '@/contexts/session';
+import { useRefreshScreen } from '@/hooks/useRefreshScreen';
+
+import { CurrentAssignmentCard } from '../assignments/CurrentAssignmentCard';
+import { RankTile } from '../leaderboard/RankTile';
+import { MotivationCard } from '../motivation/MotivationCard';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
+import { KeepWatchingCard } from '../videos/KeepWatchingCard';
+import { PageTile } from '../word-game/PageTile';
+import { ReviewRow } from '../word-game/ReviewRow';
+
+export function LearnerHomeScreen(): ReactElement {
+  return (
+    <Screen
+      header={
+        <Header title={useUser().displayName} leave="none">
+          <CoinCounter />
+        </Header>
+      }
+    >
+      <Scroll onRefresh={useRefreshScreen()}>
+        <CurrentAssignmentCard />
+        <MotivationCard />
+        <KeepWatchingCard />
+        <TileRow>
+          <RankTile />
+          <PageTile />
+        </TileRow>
+        <ReviewRow />
+        <NotificationPrompt />
+      </Scroll>
+    </Screen>
+  );
+}

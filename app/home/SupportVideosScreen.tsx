@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header, Screen, Skeleton } from '@/components/ui';
+
+export function SupportVideosScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t('common.tabs.Videos')} leave="none" />}>
+      <Skeleton />
+    </Screen>
+  );
+}

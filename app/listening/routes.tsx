@@ -1,0 +1,5 @@
+import { Stack } from '@/app/navigation/stack';
+
+export type ListeningRoutes = { ListeningList: undefined };
+
+export const listeningScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function NotificationPrompt(): ReactElement | null {
+  return null;
+}
