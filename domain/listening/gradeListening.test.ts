@@ -1,0 +1,23 @@
+import { listeningItem } from '@/tests/fixtures/documents';
+
+import { gradeListening } from './gradeListening';
+
+test('two right out of three is 67%', () => {
+  const grade = gradeListening(listeningItem, { where: 'Ankara', when: 'Today', how: 'By bus' });
+
+  expect(grade).toMatchObject({ correctCount: 2, accuracyPct: 67 });
+});
+
+test('an unanswered question is marked wrong', () => {
+  const { marks } = gradeListening(listeningItem, { when: 'Today' });
+
+  expect(marks.map(({ correct }) => correct)).toEqual([false, true, false]);
+});
+
+test('a choice is compared exactly', () => {
+  expect(gradeListening(listeningItem, { where: 'ankara' }).correctCount).toBe(0);
+});
+
+test('an answer to a question that was removed counts for nothing', () => {
+  expect(gradeListening(listeningItem, { removed: 'Ankara' }).accuracyPct).toBe(0);
+});
