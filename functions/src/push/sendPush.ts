@@ -3,19 +3,17 @@ import { getMessaging } from 'firebase-admin/messaging';
 import { fcmSender } from './fcm';
 import type { Push, PushSender } from './types';
 
-/** Not declared as params, which the emulator would ask for before it starts. */
-function setting(name: string): string {
-  const value = process.env[name];
-  if (!value) throw new Error(`${name} is missing from functions/.env.`);
-  return value;
+// The settings are not declared as params, which the emulator would ask for before it starts.
+function missing(setting: string): never {
+  throw new Error(`${setting} is missing from functions/.env.`);
 }
 
 async function connectToApns(): Promise<PushSender> {
   const credentials = {
-    defaultTopic: setting('IOS_BUNDLE_ID'),
-    team: setting('APNS_TEAM_ID'),
-    keyId: setting('APNS_KEY_ID'),
-    signingKey: setting('APNS_SIGNING_KEY'),
+    defaultTopic: process.env.IOS_BUNDLE_ID || missing('IOS_BUNDLE_ID'),
+    team: process.env.APNS_TEAM_ID || missing('APNS_TEAM_ID'),
+    keyId: process.env.APNS_KEY_ID || missing('APNS_KEY_ID'),
+    signingKey: process.env.APNS_SIGNING_KEY || missing('APNS_SIGNING_KEY'),
   };
   // Loaded on first use, so that functions which never push start faster.
   const { ApnsClient, Host } = await import('apns2');
@@ -30,7 +28,7 @@ let apns: Promise<PushSender> | undefined;
 /** Without a channel's settings it rejects, naming one, before anything is sent. */
 export async function sendPush(push: Push): ReturnType<PushSender> {
   if (push.channel === 'fcm') {
-    const androidPackage = setting('ANDROID_PACKAGE');
+    const androidPackage = process.env.ANDROID_PACKAGE || missing('ANDROID_PACKAGE');
     return fcmSender(getMessaging(), androidPackage)(push);
   }
   apns ??= connectToApns();
