@@ -117,6 +117,14 @@ describe('firestore.indexes.json', () => {
     });
   });
 
+  test("lets account deletion find a sender's messages across threads", () => {
+    expect(fieldOverrides).toContainEqual({
+      collectionGroup: 'messages',
+      fieldPath: 'senderId',
+      indexes: expect.arrayContaining([{ order: 'ASCENDING', queryScope: 'COLLECTION_GROUP' }]),
+    });
+  });
+
   test('exempts no field that a query uses', () => {
     const isQueried = ({ collectionGroup, fieldPath }) =>
       QUERIES.some(({ name, fields }) => name === collectionGroup && fields.includes(fieldPath));
