@@ -17,8 +17,7 @@ export function withoutCase(text: string): string {
   return text.replace(/İ/g, 'i').toLowerCase();
 }
 
-/** What the teacher gives for a sentence, in the editor or as a row of an import. */
-export const sentenceFormSchema = sentenceSchema
+export const sentenceFieldsSchema = sentenceSchema
   .pick({
     page: true,
     text: true,
@@ -27,15 +26,22 @@ export const sentenceFormSchema = sentenceSchema
     meaningTr: true,
     imageUrl: true,
   })
-  .extend({ text: gapSentence })
-  .superRefine(({ answer, distractors }, context) => {
-    const earlier = [withoutCase(answer)];
-    distractors.map(withoutCase).forEach((option, index) => {
-      if (option !== '' && earlier.includes(option)) {
-        const path = ['distractors', index];
-        context.addIssue({ code: 'custom', path, params: { problem: 'repeatedOption' } });
-      }
-      earlier.push(option);
-    });
+  .extend({ text: gapSentence });
+export type SentenceForm = z.infer<typeof sentenceFieldsSchema>;
+
+export function refuseRepeatedOptions(
+  { answer, distractors }: Pick<SentenceForm, 'answer' | 'distractors'>,
+  context: z.RefinementCtx,
+): void {
+  const earlier = [withoutCase(answer)];
+  distractors.map(withoutCase).forEach((option, index) => {
+    if (option !== '' && earlier.includes(option)) {
+      const path = ['distractors', index];
+      context.addIssue({ code: 'custom', path, params: { problem: 'repeatedOption' } });
+    }
+    earlier.push(option);
   });
-export type SentenceForm = z.infer<typeof sentenceFormSchema>;
+}
+
+/** What the teacher gives for a sentence, in the editor or as a row of an import. */
+export const sentenceFormSchema = sentenceFieldsSchema.superRefine(refuseRepeatedOptions);
