@@ -1,3 +1,4 @@
+import { dueState } from '../currentAssignment';
 import type { User } from '../documents/people';
 import type { VideoAssignment } from '../documents/videos';
 import type { Day } from '../fields';
@@ -8,5 +9,5 @@ export function isExpectedToWatch(
   { assignedOn, dueOn }: Pick<VideoAssignment, 'assignedOn' | 'dueOn'>,
   today: Day,
 ): boolean {
-  return assignedOn <= today && (joinedOn === null || joinedOn <= dueOn);
+  return assignedOn <= today && dueState(dueOn, { today, joinedOn }) !== 'beforeJoining';
 }
