@@ -11,11 +11,10 @@ function nodeProject(displayName, testMatch) {
     testEnvironment: 'node',
     transform: { '\\.tsx?$': '@swc/jest' },
     moduleNameMapper: sharedModules,
-    modulePathIgnorePatterns: ['<rootDir>/.cache'],
   };
 }
 
-// Firebase's phone builds need a phone's network stack; its Node builds reach the emulators.
+// To reach the emulators from Jest, Firebase and what it depends on need their Node builds.
 const firebaseForNode = Object.fromEntries(
   [
     'firebase/app',
@@ -25,19 +24,22 @@ const firebaseForNode = Object.fromEntries(
     '@firebase/firestore',
     '@firebase/functions',
     '@firebase/util',
+    'jose',
+    'uuid',
   ].map((name) => [`^${name}$`, require.resolve(name)]),
 );
 
 function phoneProject(platform) {
   return {
+    id: `sayfa-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     testEnvironment: '<rootDir>/tests/support/phone/environment.js',
+    transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/phone/transformer.js', { platform }] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUp.ts'],
     moduleNameMapper: { ...sharedModules, ...firebaseForNode },
-    modulePathIgnorePatterns: ['<rootDir>/.cache'],
   };
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { Avatar, ListRow, Sheet } from '@/components/ui';
 
 import { type Account, TEST_ACCOUNTS } from './accounts';
 
@@ -29,6 +28,7 @@ export function AccountChooser(): ReactElement {
       {TEST_ACCOUNTS.map((account) => (
         <ListRow
           key={account.id}
+          leading={<Avatar name={account.displayName} />}
           title={account.displayName}
           subtitle={`${account.about} · ${account.email}`}
           onPress={() => close(account)}

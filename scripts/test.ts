@@ -47,8 +47,8 @@ async function runJest(projects: string[]): Promise<Tally> {
 
 async function servePreview(): Promise<string> {
   const folder = temporaryFolder();
-  const args = ['export', 'dev', '--platform=web', '--no-minify', `--output-dir=${folder}`];
-  const exported = start('expo', args, { stdio: ['ignore', 'ignore', 'inherit'] });
+  const args = ['export', '--platform=web', '--no-minify', `--output-dir=${folder}`];
+  const exported = start('expo', args, { cwd: 'dev', stdio: ['ignore', 'ignore', 'inherit'] });
   if ((await exported.exitCode) !== 0) throw new Error('The browser preview did not build.');
 
   const port = await getPort();

@@ -33,3 +33,12 @@ export const test = base.extend<{ openApp: OpenApp }>({
     expect(uncaughtErrors).toEqual([]);
   },
 });
+
+/** Cuts the page off from Firebase and the media server. Unlike `setOffline`, it can still reload. */
+export async function blockBackend(page: Page) {
+  const ports = Object.values(backend.ports).map(String);
+  await page.route(
+    (url) => ports.includes(url.port),
+    (route) => route.abort('internetdisconnected'),
+  );
+}

@@ -10,6 +10,8 @@ import type { Account } from '@/dev/accounts';
 import { connectToEmulators, signInAs } from '@/dev/connectToEmulators';
 import { FakeMediaStore } from '@/dev/FakeMediaStore';
 import { FakePushService } from '@/dev/FakePushService';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { hideToast } from '@/hooks/useToast';
 import { PhoneDatePicker } from '@/services/phone/PhoneDatePicker';
 import { authStorage } from '@/services/storage';
 
@@ -39,6 +41,8 @@ async function connect() {
 
 async function quit() {
   await cleanupAsync();
+  hideToast();
+  useConfirmation.setState({ question: null });
   await Promise.all(getApps().map(deleteApp));
 }
 

@@ -4,6 +4,11 @@ Object.assign(globalThis, globalThis.nodeGlobals);
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Live data arrives when the emulator sends it, which no `act` can wrap.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
