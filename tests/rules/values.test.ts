@@ -79,6 +79,7 @@ test.each([
   ['sentences', { text: '' }],
   ['sentences', { answer: '' }],
   ['sentences', { meaningTr: '' }],
+  ['sentences', { distractors: 'abc' }],
   ['sentences', { distractors: ['a', 'b'] }],
   ['sentences', { distractors: ['a', 'b', 'c', 'd'] }],
   ['musicTracks', { durationSec: -1 }],
@@ -99,6 +100,10 @@ test.each([
   ],
 ])('%s refuse %j', async (name, fields) => {
   expect(await canCreate('teacher', name, fields)).toBe(false);
+});
+
+test('motivationDeliveries take only true or false as played', async () => {
+  expect(await canUpdate('learner', 'motivationDeliveries', { played: 'yes' })).toBe(false);
 });
 
 describe('motivationMessages', () => {
