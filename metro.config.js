@@ -1,4 +1,11 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
 // Sentry's session replay for browsers would add 0.2 MB that a phone never runs.
-module.exports = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+// Babel's import transform, which is React Native's default, writes 0.2 MB less than Expo's.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
+module.exports = config;
