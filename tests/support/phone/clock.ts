@@ -1,11 +1,15 @@
-const realNow = Date.now;
+let aheadMs = 0;
 
-/** Moves the phone's clock on without waiting. Timers and the server's clock are not moved. */
+for (const clock of [Date, performance]) {
+  const realNow = clock.now.bind(clock);
+  clock.now = () => realNow() + aheadMs;
+}
+
+/** Moves the phone's clocks on without waiting. Timers and the server's clock are not moved. */
 export function passTime(milliseconds: number) {
-  const ahead = Date.now() - realNow() + Math.round(milliseconds);
-  Date.now = performance.now = () => realNow() + ahead;
+  aheadMs += Math.round(milliseconds);
 }
 
 export function resetClock() {
-  Date.now = performance.now = realNow;
+  aheadMs = 0;
 }

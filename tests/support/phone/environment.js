@@ -1,9 +1,22 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
-/** Expo replaces these with versions that need its native half; `setUp.ts` puts them back. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
+    // Expo replaces these with its own, made for a phone; `setUp.ts` puts them back.
     this.global.nodeGlobals = { fetch, URL, URLSearchParams };
+    this.global.setTimeout = (...args) => {
+      const timer = setTimeout(...args);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  /** Timers end with the app. React Query's would otherwise keep Jest waiting for minutes. */
+  async teardown() {
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
   }
 };

@@ -69,7 +69,6 @@ class AudioPlayer extends SharedObject<AudioEvents> {
   fail(error = 'Source error') {
     clearTimeout(this.loading);
     act(() => this.change({ isLoaded: false, paused: true }, { error }));
-    act(() => this.change({}));
   }
 
   private change(fields: Partial<AudioPlayer>, once: Partial<AudioStatus> = {}) {
