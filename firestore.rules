@@ -333,9 +333,9 @@ service cloud.firestore {
         return startOf(day).dayOfWeek() in [2, 4];
       }
 
-      // Rules know no time zones. By 21:00 UTC, 09:00 has passed in every one of them.
-      function mayStillBeAhead(day) {
-        return request.time < startOf(day) + duration.value(21, 'h');
+      // Rules know no time zones. A day has ended in every one of them by noon UTC of the next.
+      function isNotOverEverywhere(day) {
+        return request.time < startOf(day) + duration.value(36, 'h');
       }
 
       function isMotivationMessage(fields) {
@@ -347,7 +347,7 @@ service cloud.firestore {
           && isIntFrom(fields.durationSec, 0)
           && isDay(fields.sendOn)
           && isTuesdayOrThursday(fields.sendOn)
-          && mayStillBeAhead(fields.sendOn);
+          && isNotOverEverywhere(fields.sendOn);
       }
 
       allow read, delete: if isMeAsTeacher(resource.data.teacherId);

@@ -129,7 +129,7 @@ describe('motivationMessages', () => {
   // The emulator's clock cannot be set, so these take the sending days on either side of now.
   const MINUTE = 60_000;
   const DAY = 24 * 60 * MINUTE;
-  const lastNineOClock = (day) => Date.parse(`${day}T09:00-12:00`);
+  const latestEnd = (day) => Date.parse(`${day}T00:00-12:00`) + DAY;
   const sendingDays = Array.from(
     { length: 15 },
     (_, index) => new Date(Date.now() + (index - 7) * DAY),
@@ -137,14 +137,14 @@ describe('motivationMessages', () => {
     .filter((date) => [2, 4].includes(date.getUTCDay()))
     .map((date) => date.toISOString().slice(0, 10));
 
-  test('can be scheduled for the first day whose 09:00 is still ahead somewhere', async () => {
-    const next = sendingDays.find((day) => lastNineOClock(day) > Date.now() + MINUTE);
+  test('can be scheduled for the first day that has not ended everywhere', async () => {
+    const next = sendingDays.find((day) => latestEnd(day) > Date.now() + MINUTE);
 
     expect(await canSchedule(next)).toBe(true);
   });
 
-  test('cannot be scheduled for the last day whose 09:00 has passed everywhere', async () => {
-    const last = sendingDays.findLast((day) => lastNineOClock(day) < Date.now());
+  test('cannot be scheduled for the last day that has ended everywhere', async () => {
+    const last = sendingDays.findLast((day) => latestEnd(day) < Date.now());
 
     expect(await canSchedule(last)).toBe(false);
   });
