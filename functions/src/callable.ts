@@ -27,13 +27,20 @@ export function refuse(refusal: Refusal, message: string = refusal): never {
   throw new HttpsError('failed-precondition', message, { refusal });
 }
 
+/** Firestore rejects half an emoji, which would fail the same call on every retry. */
+function withWellFormedText(data: unknown): unknown {
+  return JSON.parse(JSON.stringify(data), (_key, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
+}
+
 export function callable<Name extends CallableName>(
   name: Name,
   handle: (call: Call, input: Inputs[Name]) => Promise<CallableReply<Name>>,
 ): CallableFunction<unknown, Promise<CallableReply<Name>>> {
   return onCall({ region: FUNCTIONS_REGION }, ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
-    const input = parsers[name].safeParse(data);
+    const input = parsers[name].safeParse(withWellFormedText(data));
     if (!input.success) refuse('invalid', input.error.issues[0]?.message);
     const email = auth.token.email ?? '';
     return handle({ db: getFirestore(), uid: auth.uid, email, now: Date.now() }, input.data);

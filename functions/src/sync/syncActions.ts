@@ -11,13 +11,6 @@ import { storedFields } from '../documents';
 import { payRewards, readAccount } from '../ledger';
 import { readStored } from './readStored';
 
-/** Firestore rejects half an emoji, which would fail this batch on every retry. */
-function withWellFormedText(sent: { id: string }): { id: string } {
-  return JSON.parse(JSON.stringify(sent), (_key, value: unknown) =>
-    typeof value === 'string' ? value.toWellFormed() : value,
-  );
-}
-
 function writeRecords(db: Firestore, transaction: Transaction, changed: ChangedRecords): void {
   for (const collection of RECORD_COLLECTIONS) {
     for (const [id, record] of changed[collection]) {
@@ -32,7 +25,7 @@ export async function syncActions(call: Call, input: CallableInput<'sync'>): Pro
   if (input.userId !== uid) {
     throw new HttpsError('unauthenticated', 'These actions belong to another account.');
   }
-  const received = input.actions.map((sent) => receiveAction(withWellFormedText(sent), now));
+  const received = input.actions.map((sent) => receiveAction(sent, now));
   const actions = received.flatMap(({ action }) => action ?? []);
 
   return db.runTransaction(async (transaction) => {
