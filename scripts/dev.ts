@@ -22,7 +22,11 @@ const previewUrl = `http://localhost:${metroPort}`;
 
 function startMetro(ports: BackendPorts): Promise<number> {
   const args = ['start', 'dev', '--go', `--port=${metroPort}`, forPhone ? '--lan' : '--localhost'];
-  const env = { ...process.env, EXPO_PUBLIC_SAYFA_PORTS: JSON.stringify(ports) };
+  const env = {
+    ...process.env,
+    EXPO_PUBLIC_SAYFA_PORTS: JSON.stringify(ports),
+    EXPO_PUBLIC_SAYFA_RUN: String(Date.now()),
+  };
   return start('expo', args, { env, stdio: 'inherit' }).exitCode;
 }
 

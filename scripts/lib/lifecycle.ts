@@ -30,7 +30,10 @@ async function stop(exitCode: number): Promise<void> {
   process.exit(exitCode);
 }
 
-/** Runs `main` until it gives an exit code, fails or is interrupted, then stops what it started. */
+/**
+ * Runs `main` until it gives an exit code, fails or is interrupted, then stops what it started.
+ * Start the script with `node --import tsx`: the `tsx` command kills one that is slow to stop.
+ */
 export function runScript(main: () => Promise<number>): void {
   Object.assign(process.env, STAY_OFFLINE);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
