@@ -38,9 +38,12 @@ export function requireConnection(): void {
 }
 
 /** For work that hangs on a bad signal instead of failing. The work itself is not cancelled. */
-export function withPatience<Result>(work: Promise<Result>): Promise<Result> {
+export function withPatience<Result>(
+  work: Promise<Result>,
+  patienceMs: number = PATIENCE_MS,
+): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new NoConnectionError()), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new NoConnectionError()), patienceMs);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
