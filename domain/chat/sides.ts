@@ -17,3 +17,7 @@ export function addresseeOf(
 ): Side {
   return message.senderId === thread.learnerId ? 'staff' : 'learner';
 }
+
+export function unreadFor(userId: string, thread: Thread): number {
+  return userId === thread.learnerId ? thread.learnerUnread : thread.staffUnread;
+}

@@ -1,0 +1,18 @@
+import { limit, type QueryConstraint, where } from 'firebase/firestore';
+
+import type { User } from '@/domain/documents/people';
+
+const MOST_UNREAD_THREADS = 25;
+
+type Viewer = Pick<User, 'id' | 'role'>;
+
+export function threadsOf({ id, role }: Viewer): QueryConstraint {
+  if (role === 'support') return where('kind', '==', 'support');
+  return where(role === 'teacher' ? 'teacherId' : 'learnerId', '==', id);
+}
+
+/** A learner has only a few threads. Staff have hundreds, so they follow the unread ones. */
+export function followedThreadsOf(viewer: Viewer): QueryConstraint[] {
+  if (viewer.role === 'learner') return [threadsOf(viewer)];
+  return [threadsOf(viewer), where('staffUnread', '>', 0), limit(MOST_UNREAD_THREADS)];
+}
