@@ -4,6 +4,7 @@ import { refreshThread } from '@/functions/src/chat/refreshThread';
 import { finishDeletions } from '@/functions/src/jobs/deletions';
 import { deliverMotivation } from '@/functions/src/jobs/motivation';
 import {
+  aClass,
   aDictationItem,
   aLearner,
   aLesson,
@@ -119,6 +120,14 @@ test("a deleted teacher's music leaves a marker for the phones that hold it", as
   await teacher.call('deleteAccount', {});
 
   expect(await read('musicTracks', track.id)).toMatchObject({ deleted: true });
+});
+
+test("a deleted teacher's class keeps its id, so that no other teacher can take it", async () => {
+  const { id, teacher } = await aClass();
+
+  await teacher.call('deleteAccount', {});
+
+  expect(await read('classes', id)).toMatchObject({ name: 'removed', teacherId: 'removed' });
 });
 
 test('a teacher who has learners is told to move them first', async () => {

@@ -36,7 +36,8 @@ export async function eraseTeaching(db: Firestore, uid: string): Promise<void> {
     await Promise.all(
       CLASS_CONTENT.map((name) => deleteAll(db.collection(name).where('classId', '==', id))),
     );
-    await ref.delete();
+    // The id stays taken: whoever made a class under it could read its former learners' records.
+    await ref.update({ name: REMOVED, teacherId: REMOVED });
   }
   await withdrawShared(db, 'musicTracks', uid, { url: REMOVED });
   await withdrawShared(db, 'listeningItems', uid, { audioUrl: REMOVED });
