@@ -18,7 +18,7 @@ export class UnfitFileError extends Error {
   }
 }
 
-// Offline, a callable fails as any of the four that begin with "functions".
+// Offline, a callable fails with one of the four that begin with "functions".
 const CONNECTION_CODES = [
   'unavailable',
   'deadline-exceeded',
