@@ -18,7 +18,7 @@ const EVERY_INTERFACE = '0.0.0.0';
 
 const forPhone = process.argv.includes('--phone');
 const metroPort = Number(process.env.PORT ?? 8081);
-const previewUrl = `http://localhost:${metroPort}`;
+const metroUrl = `http://${LOOPBACK}:${metroPort}`;
 
 function startMetro(ports: BackendPorts): Promise<number> {
   const args = ['start', 'dev', '--go', `--port=${metroPort}`, forPhone ? '--lan' : '--localhost'];
@@ -38,21 +38,28 @@ async function loadSchool(): Promise<void> {
 }
 
 function metroAnswers(): Promise<boolean> {
-  return fetch(`http://${LOOPBACK}:${metroPort}/status`).then(
+  return fetch(`${metroUrl}/status`).then(
     (response) => response.ok,
     () => false,
   );
 }
 
+/** Expo works out this computer's address on the network, and gives it in the app's manifest. */
+async function expoGoUrl(): Promise<string> {
+  const headers = { Accept: 'application/json', 'Expo-Platform': 'android' };
+  const response = await fetch(metroUrl, { headers });
+  const { extra } = await response.json();
+  return `exp://${extra.expoClient.hostUri}`;
+}
+
 async function announce(ports: BackendPorts): Promise<void> {
   while (!(await metroAnswers())) await sleep(250);
-  const phoneHint = forPhone
-    ? 'scan the QR code with Expo Go; anyone on this network can reach the sample data'
-    : 'run `npm run dev:phone` instead';
+  const appUrl = await expoGoUrl();
+  if (forPhone) console.log(renderUnicodeCompact(appUrl));
   console.log(`
 Sayfa is ready. Ctrl-C stops it.
-  Browser preview  ${previewUrl}
-  Real phone       ${phoneHint}
+  Browser preview  http://localhost:${metroPort}
+  Expo Go          ${appUrl} (${forPhone ? 'or scan the code' : 'for a real phone: npm run dev:phone'})
   Ports            Auth ${ports.auth}, Firestore ${ports.firestore}, Functions ${ports.functions}, media ${ports.media}
 `);
 }
