@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CoinCounter } from '@/components/Coins';
-import { Header, Screen, Scroll, TileRow } from '@/components/ui';
-import { useUser } from '@/contexts/session';
+import { Screen, Scroll, TileRow } from '@/components/ui';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 
 import { CurrentAssignmentCard } from '../assignments/CurrentAssignmentCard';
@@ -12,14 +11,15 @@ import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { KeepWatchingCard } from '../videos/KeepWatchingCard';
 import { PageTile } from '../word-game/PageTile';
 import { ReviewRow } from '../word-game/ReviewRow';
+import { HomeHeader } from './HomeHeader';
 
 export function LearnerHomeScreen(): ReactElement {
   return (
     <Screen
       header={
-        <Header title={useUser().displayName} leave="none">
+        <HomeHeader>
           <CoinCounter />
-        </Header>
+        </HomeHeader>
       }
     >
       <Scroll onRefresh={useRefreshScreen()}>
