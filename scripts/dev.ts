@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import getPort from 'get-port';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { renderUnicodeCompact } from 'uqr';
 
 import { TEST_ACCOUNTS } from '@/dev/accounts';
 import { type BackendPorts, LOOPBACK, PROJECT_ID } from '@/dev/backend';

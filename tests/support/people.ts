@@ -1,7 +1,6 @@
+import { newSupportThread, newTeacherThread } from '@/domain/chat/newThreads';
 import { DEFAULT_TIME_ZONE, mondayOf } from '@/domain/classTime';
-import type { Thread } from '@/domain/documents/chat';
 import type { SchoolClass, User } from '@/domain/documents/people';
-import { supportThreadId, teacherThreadId } from '@/domain/ids';
 
 import { daysFromToday, freshId, save } from './backend';
 import { aNewUser, type Person } from './person';
@@ -34,20 +33,6 @@ async function aUser(fields: Partial<User>) {
   return person;
 }
 
-function aThread(learner: Person, fields: Pick<Thread, 'id' | 'kind'> & Partial<Thread>) {
-  return save('threads', {
-    learnerId: learner.id,
-    learnerName: learner.displayName,
-    teacherId: null,
-    teacherName: null,
-    learnerUnread: 0,
-    staffUnread: 0,
-    lastMessage: null,
-    lastMessageAt: null,
-    ...fields,
-  });
-}
-
 export function aTeacher(fields: Partial<User> = {}) {
   return aUser({ role: 'teacher', displayName: 'Ayşe Arslan', ...fields });
 }
@@ -70,7 +55,7 @@ export async function aClass({ teacher, ...fields }: Partial<TestClass> = {}): P
 
 export async function aWaitingLearner(fields: Partial<User> = {}) {
   const learner = await aUser({ displayName: 'Elif Yılmaz', ...fields });
-  await aThread(learner, { id: supportThreadId(learner.id), kind: 'support' });
+  await save('threads', newSupportThread(learner));
   await save('leaderboard', {
     id: learner.id,
     classId: fields.classId ?? null,
@@ -92,11 +77,6 @@ export async function aLearner({
   const schoolClass = inClass ?? (await aClass());
   const { id: classId, teacher } = schoolClass;
   const learner = await aWaitingLearner({ classId, joinedOn: daysFromToday(-30), ...fields });
-  await aThread(learner, {
-    id: teacherThreadId(learner.id, teacher.id),
-    kind: 'teacher',
-    teacherId: teacher.id,
-    teacherName: teacher.displayName,
-  });
+  await save('threads', newTeacherThread(learner, teacher));
   return { ...learner, classId, schoolClass, teacher };
 }
