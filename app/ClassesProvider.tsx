@@ -1,6 +1,5 @@
-import { focusManager } from '@tanstack/react-query';
 import { where } from 'firebase/firestore';
-import { type ReactElement, type ReactNode, useMemo, useSyncExternalStore } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { z } from 'zod/v3';
 
 import { ClassesContext } from '@/contexts/classes';
@@ -8,13 +7,12 @@ import { useUser } from '@/contexts/session';
 import { classDay, DEFAULT_TIME_ZONE } from '@/domain/classTime';
 import type { SchoolClass, User } from '@/domain/documents/people';
 import { compareNames } from '@/domain/names';
+import { useClock } from '@/hooks/useClock';
 import { useLive } from '@/hooks/useLive';
 import { useStored } from '@/hooks/useStored';
 import type { Database, Watcher } from '@/services/database';
 
 import { AccountLoading } from './sign-in/AccountLoading';
-
-const CLOCK_CHECK_MS = 30_000;
 
 export function ClassesProvider({ children }: { children: ReactNode }): ReactElement {
   const user = useUser();
@@ -28,7 +26,7 @@ export function ClassesProvider({ children }: { children: ReactNode }): ReactEle
   const all = classes.data;
   const current = all?.find(({ id }) => id === chosenId) ?? all?.[0] ?? null;
   const timeZone = current?.timeZone ?? DEFAULT_TIME_ZONE;
-  const today = useSyncExternalStore(watchClock, () => classDay(Date.now(), timeZone));
+  const today = useClock((now) => classDay(now, timeZone));
   const value = useMemo(
     () => all && { all, current, choose, timeZone, today },
     [all, current, choose, timeZone, today],
@@ -54,13 +52,4 @@ function watchClasses(
     error,
     next: (found) => next(found ? [found] : []),
   });
-}
-
-function watchClock(check: () => void): () => void {
-  const timer = setInterval(check, CLOCK_CHECK_MS);
-  const stopOnForeground = focusManager.subscribe(check);
-  return () => {
-    clearInterval(timer);
-    stopOnForeground();
-  };
 }
