@@ -1,7 +1,7 @@
 import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
 import { createStore } from 'zustand';
 
-import { releasePlayer, setAudioUse } from './audio';
+import { releasePlayer, setAudioUse, whenLoaded } from './audio';
 import { PATIENCE_MS } from './connection';
 import type { Media, MediaSource } from './media';
 import type { ReportError } from './types';
@@ -27,6 +27,7 @@ export class ClipPlayer {
   private patience: ReturnType<typeof setTimeout> | undefined;
   private rate = 1;
   private turn = 0;
+  private shouldSound = false;
   private sounding = false;
 
   constructor(
@@ -39,7 +40,7 @@ export class ClipPlayer {
     const current = this.playback.getState();
     const state = current.source === source ? current.state : 'idle';
     if (state === 'playing' || state === 'loading') this.pause();
-    else if (state === 'paused') this.resume();
+    else if (state === 'paused') this.play(source);
     else void this.start(source);
   }
 
@@ -47,6 +48,7 @@ export class ClipPlayer {
     const { state } = this.playback.getState();
     if (state === 'loading') this.stop();
     if (state !== 'playing') return;
+    this.shouldSound = false;
     this.playback.setState({ state: 'paused' });
     this.player?.pause();
   }
@@ -80,19 +82,29 @@ export class ClipPlayer {
       this.player.addListener('playbackStatusUpdate', (status) => {
         if (turn === this.turn) this.follow(source, status);
       });
+      await whenLoaded(this.player);
+      if (turn === this.turn) this.play(source);
     } catch (error) {
       this.reportError(error);
       if (turn === this.turn) this.fail(source);
     }
   }
 
-  private resume(): void {
+  private play(source: MediaSource): void {
+    clearTimeout(this.patience);
     if (ClipPlayer.audible !== this) ClipPlayer.audible?.pause();
     ClipPlayer.audible = this;
-    this.sounding = false;
-    this.playback.setState({ state: 'playing' });
-    this.player?.setPlaybackRate(this.rate, 'high');
-    this.player?.play();
+    try {
+      this.shouldSound = true;
+      this.player?.setPlaybackRate(this.rate, 'high');
+      this.player?.play();
+      this.sounding = false;
+      this.playback.setState({ state: 'playing' });
+    } catch (error) {
+      // iOS refuses to play during a phone call.
+      this.reportError(error);
+      this.fail(source);
+    }
   }
 
   private follow(source: MediaSource, status: AudioStatus): void {
@@ -102,18 +114,15 @@ export class ClipPlayer {
       this.fail(source);
     } else if (status.didJustFinish) {
       this.stop();
-    } else if (state === 'loading' && status.isLoaded) {
-      clearTimeout(this.patience);
-      this.resume();
+    } else if (status.playing && !this.shouldSound) {
+      // Back in the foreground, expo-audio resumes what was playing, even if we have paused it since.
+      this.player?.pause();
     } else if (state === 'playing') {
       // A phone call or unplugged headphones stop the sound without our asking.
       const interrupted = this.sounding && !status.playing && !status.isBuffering;
       this.sounding ||= status.playing;
-      this.playback.setState({
-        state: interrupted ? 'paused' : 'playing',
-        positionSec: status.currentTime,
-        durationSec: status.duration,
-      });
+      this.playback.setState({ positionSec: status.currentTime, durationSec: status.duration });
+      if (interrupted) this.pause();
     }
   }
 

@@ -2,6 +2,7 @@ import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { formatDuration } from '@/domain/duration';
 import { useClipPlayer } from '@/hooks/useClipPlayer';
@@ -26,6 +27,8 @@ export function FormAudio<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const chosen: AudioChoice | null | undefined = field.value;
   const player = useClipPlayer();
+  // On iOS, stopping a clip closes the audio session just after a new recording has opened it.
+  const listening = useStore(player.playback, ({ state }) => state === 'playing');
   const [recording, setRecording] = useState(false);
 
   function take(audio: AudioChoice | null): void {
@@ -66,6 +69,7 @@ export function FormAudio<Values extends FieldValues, Output>({
               icon="mic-outline"
               label={recordLabel}
               spokenLabel={`${recordLabel}: ${label}`}
+              disabled={listening}
               onPress={record.run}
             />
             <Button
