@@ -3,8 +3,6 @@ import { dictationFormSchema } from './dictationForm';
 function issuesWith(changes) {
   const form = {
     level: 'A1',
-    audioUrl: 'teacher/clip',
-    durationSec: 4,
     transcript: 'I like tea.',
     otherWordings: [],
   };
@@ -26,7 +24,7 @@ test('a longer transcript is refused with the limit', () => {
 });
 
 test('a fault in another wording is reported on that wording', () => {
-  expect(issuesWith({ otherWordings: ['I love tea', '!'] })).toMatchObject([
-    { path: ['otherWordings', 1] },
+  expect(issuesWith({ otherWordings: [{ text: 'I love tea' }, { text: '!' }] })).toMatchObject([
+    { path: ['otherWordings', 1, 'text'] },
   ]);
 });

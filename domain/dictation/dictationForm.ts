@@ -10,10 +10,9 @@ export const wordingSchema = dictationItemSchema.shape.transcript
     params: { problem: 'tooManyWords', limit: LIMITS.transcriptWords },
   });
 
-export const dictationFormSchema = dictationItemSchema
-  .pick({ level: true, audioUrl: true, durationSec: true })
-  .extend({
-    transcript: wordingSchema,
-    otherWordings: z.array(wordingSchema).max(LIMITS.otherWordings),
-  });
-export type DictationForm = z.infer<typeof dictationFormSchema>;
+const wordingRowSchema = z.object({ text: wordingSchema }).transform(({ text }) => text);
+
+export const dictationFormSchema = dictationItemSchema.pick({ level: true }).extend({
+  transcript: wordingSchema,
+  otherWordings: z.array(wordingRowSchema).max(LIMITS.otherWordings),
+});

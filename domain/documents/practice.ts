@@ -12,6 +12,8 @@ const clipSchema = z.object({
   createdAt: field.instant,
   deleted: z.boolean(),
 });
+export type Clip = z.infer<typeof clipSchema>;
+export type ClipCollection = 'dictationItems' | 'listeningItems';
 
 const wording = z.string().trim().min(1).max(LIMITS.typedCharacters);
 

@@ -1,6 +1,6 @@
 import { listeningItem } from '@/tests/fixtures/documents';
 
-import { gradeListening } from './gradeListening';
+import { answersStillValid, gradeListening } from './gradeListening';
 
 test('two right out of three is 67%', () => {
   const grade = gradeListening(listeningItem, { where: 'Ankara', when: 'Today', how: 'By bus' });
@@ -20,4 +20,10 @@ test('a choice is compared exactly', () => {
 
 test('an answer to a question that was removed counts for nothing', () => {
   expect(gradeListening(listeningItem, { removed: 'Ankara' }).accuracyPct).toBe(0);
+});
+
+test('an answer whose option was edited away has to be given again', () => {
+  const questions = ['q1', 'q2'].map((id) => ({ id, options: ['Tea', 'Milk'] }));
+
+  expect(answersStillValid({ questions }, { q1: 'Tea', q2: 'Coffee' })).toEqual({ q1: 'Tea' });
 });

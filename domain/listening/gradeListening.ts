@@ -19,3 +19,14 @@ export function gradeListening(
   const correctCount = marks.filter(({ correct }) => correct).length;
   return { marks, correctCount, accuracyPct: percentOf(correctCount, marks.length) };
 }
+
+/** Leaves out answers whose question or option the teacher has since removed. */
+export function answersStillValid(
+  { questions }: Pick<ListeningItem, 'questions'>,
+  answers: Answers,
+): Answers {
+  const valid = Object.entries(answers).filter(([questionId, answer]) =>
+    questions.some(({ id, options }) => id === questionId && options.includes(answer)),
+  );
+  return Object.fromEntries(valid);
+}
