@@ -1,5 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-export function DictationTile(): ReactElement | null {
-  return null;
+import { ClipTile } from '../clips/ClipTile';
+import { useDictationClips } from './useDictationClips';
+
+export function DictationTile(): ReactElement {
+  const navigation = useNavigation();
+  const clips = useDictationClips();
+  return (
+    <ClipTile kind="dictation" clips={clips} onPress={() => navigation.navigate('DictationList')} />
+  );
 }

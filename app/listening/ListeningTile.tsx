@@ -1,5 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-export function ListeningTile(): ReactElement | null {
-  return null;
+import { ClipTile } from '../clips/ClipTile';
+import { useListeningClips } from './useListeningClips';
+
+export function ListeningTile(): ReactElement {
+  const navigation = useNavigation();
+  const clips = useListeningClips();
+  return (
+    <ClipTile kind="listening" clips={clips} onPress={() => navigation.navigate('ListeningList')} />
+  );
 }

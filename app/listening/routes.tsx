@@ -1,5 +1,13 @@
 import { Stack } from '@/app/navigation/stack';
 
-export type ListeningRoutes = { ListeningList: undefined };
+import { ListeningListScreen } from './ListeningListScreen';
+import { ListeningScreen } from './ListeningScreen';
 
-export const listeningScreens = <Stack.Group>{null}</Stack.Group>;
+export type ListeningRoutes = { ListeningList: undefined; Listening: { itemId: string } };
+
+export const listeningScreens = (
+  <Stack.Group>
+    <Stack.Screen name="ListeningList" component={ListeningListScreen} />
+    <Stack.Screen name="Listening" component={ListeningScreen} />
+  </Stack.Group>
+);

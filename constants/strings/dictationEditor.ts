@@ -1,5 +1,63 @@
-const en = {};
+const en = {
+  words_one: '{{count}} word',
+  words_other: '{{count}} words',
+  transcript: 'Transcript',
+  transcriptHint: 'Exactly what is said, in up to {{limit}} words.',
+  noWords: 'Write at least one word.',
+  tooManyWords: 'Use at most {{limit}} words.',
+  wordings: {
+    title: 'Other accepted wordings',
+    hint: "“2” for “two” or “I'm” for “I am” is a mistake unless you add the whole text that way too. You can add {{limit}}.",
+    suggestion: 'Accept this too?',
+    accept: 'Accept: {{text}}',
+    label: 'Wording {{number}}',
+    add: 'Add a wording',
+  },
+  report: {
+    tried_zero: 'Nobody has tried it',
+    tried_one: '{{count}} has tried it',
+    tried_other: '{{count}} have tried it',
+    average: 'First tries average {{value}}%',
+    learners: 'First tries',
+    words: 'Most missed words',
+    retries_zero: 'Tried once',
+    retries_one: '{{count}} retry · best {{best}}%',
+    retries_other: '{{count}} retries · best {{best}}%',
+    noLearners: 'This class has no learners',
+    noLearnersHint: 'Link them under Learners in the Teach tab.',
+    noWordsHint: 'Words that learners miss on their first try are collected here.',
+  },
+};
 
-const tr: typeof en = {};
+const tr: typeof en = {
+  words_one: '{{count}} kelime',
+  words_other: '{{count}} kelime',
+  transcript: 'Metin',
+  transcriptHint: 'Söylenenin aynısı, en fazla {{limit}} kelime.',
+  noWords: 'En az bir kelime yaz.',
+  tooManyWords: 'En fazla {{limit}} kelime kullan.',
+  wordings: {
+    title: 'Kabul edilen diğer yazımlar',
+    hint: "Metnin tamamını o haliyle de eklemezsen “two” yerine “2”, “I am” yerine “I'm” hata sayılır. {{limit}} tane ekleyebilirsin.",
+    suggestion: 'Bu da kabul edilsin mi?',
+    accept: 'Kabul et: {{text}}',
+    label: '{{number}}. yazım',
+    add: 'Yazım ekle',
+  },
+  report: {
+    tried_zero: 'Henüz deneyen yok',
+    tried_one: '{{count}} öğrenci denedi',
+    tried_other: '{{count}} öğrenci denedi',
+    average: 'İlk deneme ortalaması %{{value}}',
+    learners: 'İlk denemeler',
+    words: 'En çok kaçırılanlar',
+    retries_zero: 'Bir kez denedi',
+    retries_one: '{{count}} tekrar · en iyi %{{best}}',
+    retries_other: '{{count}} tekrar · en iyi %{{best}}',
+    noLearners: 'Bu sınıfta öğrenci yok',
+    noLearnersHint: 'Yönet sekmesindeki Öğrenciler bölümünden ekle.',
+    noWordsHint: 'Öğrencilerin ilk denemede kaçırdığı kelimeler burada toplanır.',
+  },
+};
 
 export const dictationEditor = { en, tr };

@@ -3,6 +3,7 @@ import type { Language } from '@/domain/documents/people';
 import { assignmentEditor } from './assignmentEditor';
 import { assignments } from './assignments';
 import { chat } from './chat';
+import { clips } from './clips';
 import { common } from './common';
 import { dictation } from './dictation';
 import { dictationEditor } from './dictationEditor';
@@ -28,6 +29,7 @@ const FEATURES = {
   assignmentEditor,
   assignments,
   chat,
+  clips,
   common,
   dictation,
   dictationEditor,

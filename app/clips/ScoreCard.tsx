@@ -1,0 +1,69 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { CoinReward } from '@/components/Coins';
+import { Badge, Card, Column, ProgressRing, Row, Text } from '@/components/ui';
+import { useServices } from '@/contexts/services';
+import { isPass } from '@/domain/clips/progress';
+import { COINS_FOR_PRACTICE, PRACTICE_PASS_PCT } from '@/domain/coins/rewards';
+import { useWaitingActions } from '@/hooks/useOutbox';
+
+import type { SavedAttempt } from './useSaveAttempt';
+
+type Props = {
+  attempt: SavedAttempt;
+  /** The count behind the percentage, in plain words. */
+  summary: string;
+};
+
+export function ScoreCard({ attempt, summary }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { reportError } = useServices();
+  const passed = isPass(attempt.accuracyPct);
+  const score = t('common.percent', { value: attempt.accuracyPct });
+
+  useEffect(() => {
+    const { Success, Warning } = NotificationFeedbackType;
+    notificationAsync(passed ? Success : Warning).catch(reportError);
+    AccessibilityInfo.announceForAccessibility(`${score}. ${summary}`);
+  }, [passed, reportError, score, summary]);
+
+  return (
+    <Card>
+      <Column gap="sm" centered>
+        <ProgressRing
+          size="large"
+          tone={passed ? 'right' : 'wrong'}
+          fraction={attempt.accuracyPct / 100}
+          label={score}
+        />
+        <Text variant="strong" centered>
+          {summary}
+        </Text>
+        <Reward {...attempt} />
+      </Column>
+    </Card>
+  );
+}
+
+function Reward({ actionId, accuracyPct, coins }: SavedAttempt): ReactElement {
+  const { t } = useTranslation();
+  const pending = useWaitingActions('dictation', 'listening').some(({ id }) => id === actionId);
+  if (coins > 0) {
+    return (
+      <Row>
+        <CoinReward coins={coins} />
+        {pending && <Badge icon="time-outline" label={t('clips.pending')} />}
+      </Row>
+    );
+  }
+  return (
+    <Text variant="caption" tone="muted" centered>
+      {isPass(accuracyPct)
+        ? t('clips.alreadyEarned', { coins: COINS_FOR_PRACTICE })
+        : t('clips.belowPass', { pass: PRACTICE_PASS_PCT, coins: COINS_FOR_PRACTICE })}
+    </Text>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Screen, Scroll, SectionTitle } from '@/components/ui';
+import { useClipPlayer } from '@/hooks/useClipPlayer';
+
+import { ClipHeader } from '../clips/ClipHeader';
+import { PlayerCard } from '../clips/PlayerCard';
+import { ResultButtons } from '../clips/ResultButtons';
+import { ScoreCard } from '../clips/ScoreCard';
+import { AttemptsRow } from './AttemptsRow';
+import type { CheckedDictation } from './DictationExercise';
+import type { DictationClip } from './useDictationClips';
+import { WordDiff } from './WordDiff';
+
+type Props = CheckedDictation & { clip: DictationClip; onRetry: () => void };
+
+export function DictationResult({ clip, attempt, grade, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const player = useClipPlayer();
+  const words = t('dictation.inWords', { count: grade.wordCount });
+  return (
+    <Screen
+      header={<ClipHeader title={t('dictation.title')} clip={clip} />}
+      footer={<ResultButtons nextId={clip.nextId} onRetry={onRetry} />}
+    >
+      <Scroll>
+        <ScoreCard
+          attempt={attempt}
+          summary={t('dictation.mistakes', { count: grade.mistakes, words })}
+        />
+        <SectionTitle title={t('dictation.wordByWord')} />
+        <Card padding="md">
+          <WordDiff words={grade.words} />
+        </Card>
+        <PlayerCard player={player} source={clip.item.audioUrl} title={t('clips.listenAgain')} />
+        {clip.attempts.length > 1 && <AttemptsRow clip={clip} />}
+      </Scroll>
+    </Screen>
+  );
+}
