@@ -1,5 +1,22 @@
 import { Stack } from '@/app/navigation/stack';
 
-export type DictationEditorRoutes = { DictationLibrary: undefined };
+import { DictationEditorScreen } from './DictationEditorScreen';
+import { DictationLibraryScreen } from './DictationLibraryScreen';
+import { DictationReportScreen } from './DictationReportScreen';
+import { LearnerAttemptsScreen } from './LearnerAttemptsScreen';
 
-export const dictationEditorScreens = <Stack.Group>{null}</Stack.Group>;
+export type DictationEditorRoutes = {
+  DictationLibrary: undefined;
+  DictationEditor: { itemId?: string };
+  DictationReport: { itemId: string };
+  DictationLearnerAttempts: { itemId: string; learnerId: string };
+};
+
+export const dictationEditorScreens = (
+  <Stack.Group>
+    <Stack.Screen name="DictationLibrary" component={DictationLibraryScreen} />
+    <Stack.Screen name="DictationEditor" component={DictationEditorScreen} />
+    <Stack.Screen name="DictationReport" component={DictationReportScreen} />
+    <Stack.Screen name="DictationLearnerAttempts" component={LearnerAttemptsScreen} />
+  </Stack.Group>
+);

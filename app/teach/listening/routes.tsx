@@ -1,5 +1,16 @@
 import { Stack } from '@/app/navigation/stack';
 
-export type ListeningEditorRoutes = { ListeningLibrary: undefined };
+import { ListeningEditorScreen } from './ListeningEditorScreen';
+import { ListeningLibraryScreen } from './ListeningLibraryScreen';
 
-export const listeningEditorScreens = <Stack.Group>{null}</Stack.Group>;
+export type ListeningEditorRoutes = {
+  ListeningLibrary: undefined;
+  ListeningEditor: { itemId?: string };
+};
+
+export const listeningEditorScreens = (
+  <Stack.Group>
+    <Stack.Screen name="ListeningLibrary" component={ListeningLibraryScreen} />
+    <Stack.Screen name="ListeningEditor" component={ListeningEditorScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AudioChoice } from '@/components/form';
+import { useSession } from '@/contexts/session';
+import type { Clip, ClipCollection } from '@/domain/documents/practice';
+import type { Level } from '@/domain/fields';
+import type { Task } from '@/hooks/useTask';
+import { showToast } from '@/hooks/useToast';
+import { type Upload, useUploadTask } from '@/hooks/useUploadTask';
+import { newId } from '@/services/newId';
+
+type ClipFields = { level: Level; audio: AudioChoice };
+
+type Options<Fields> = {
+  collection: ClipCollection;
+  /** Null for a new clip. */
+  saved: Clip | null;
+  /** Writes the document: what every clip has, with the form's other fields. */
+  write: (clip: Clip, fields: Fields) => Promise<void>;
+  onDone: () => void;
+};
+
+export function clipFieldsOf(saved: Clip | null): Partial<ClipFields> {
+  if (!saved) return { level: 'A1', audio: undefined };
+  return { level: saved.level, audio: { source: saved.audioUrl, durationSec: saved.durationSec } };
+}
+
+export function useSaveClip<Fields extends ClipFields>({
+  collection,
+  saved,
+  write,
+  onDone,
+}: Options<Fields>): Task<Fields> & Upload {
+  const { t } = useTranslation();
+  const ownerId = useSession().uid;
+  const [id] = useState(() => saved?.id ?? newId());
+
+  return useUploadTask(
+    async (fields: Fields, pathFor) => {
+      const { level, audio } = fields;
+      const clip = {
+        id,
+        ownerId,
+        level,
+        audioUrl: await pathFor(audio.source, 'audio'),
+        durationSec: audio.durationSec,
+        createdAt: saved?.createdAt ?? Date.now(),
+        deleted: false,
+      };
+      await write(clip, fields);
+      showToast(t('common.saved'));
+    },
+    { changes: [collection], formerPaths: [saved?.audioUrl], onDone },
+  );
+}
