@@ -1,6 +1,6 @@
 import { inIstanbul, MONDAY, SUNDAY, TIME_ZONE } from '@/tests/fixtures/time';
 
-import { newLeaderboardRow, rowAfterRewards } from './leaderboard';
+import { newLeaderboardRow, rowAfterRewards, scoreOf } from './leaderboard';
 
 const elif = { id: 'elif', classId: 'evening', displayName: 'Elif' };
 const newRow = newLeaderboardRow(elif, inIstanbul(SUNDAY, '09:00'), TIME_ZONE);
@@ -33,4 +33,10 @@ test('a total is reached with its latest coin, whichever arrives last', () => {
 
 test('a reward of nothing does not cost a learner their place in a tie', () => {
   expect(rowAfterRewards(newRow, [{ ...lateSunday, amount: 0 }], TIME_ZONE)).toEqual(newRow);
+});
+
+test("last week's coins score nothing in the new week", () => {
+  const row = rowAfterRewards(newRow, [lateSunday], TIME_ZONE);
+
+  expect(scoreOf(row, MONDAY).coins).toBe(0);
 });

@@ -51,3 +51,13 @@ export function rowAfterRewards(
 ): LeaderboardRow {
   return rewards.reduce((before, reward) => rowAfterReward(before, reward, timeZone), row);
 }
+
+export type Score = Pick<LeaderboardRow, 'id' | 'displayName' | 'coins' | 'reachedAt'>;
+
+/** What a row is ranked by in one week or, given null, over all time. */
+export function scoreOf(row: LeaderboardRow, week: Day | null): Score {
+  const { id, displayName } = row;
+  if (week === null) return { id, displayName, coins: row.coins, reachedAt: row.reachedAt };
+  const coins = row.week === week ? row.weekCoins : 0;
+  return { id, displayName, coins, reachedAt: row.weekReachedAt };
+}
