@@ -57,6 +57,7 @@ const QUERIES = [
   ['teacher', 'lessonProgress', { classId, lessonId: 'sample' }],
   ['teacher', 'lessonProgress', { classId, lessonId: 'sample', watched: true }],
   ['teacher', 'lessonProgress', { classId, userId }],
+  ['teacher', 'wrongWords', { classId, userId, cleared: false }],
   ['teacher', 'gameAnswers', { classId, correct: false }, { at: 'desc' }],
   ['teacher', 'practiceResults', { classId, itemId: 'sample' }, { at: 'desc' }],
   ['teacher', 'practiceResults', { classId, userId }, { at: 'desc' }],

@@ -1,5 +1,16 @@
 import { Stack } from '@/app/navigation/stack';
 
-export type LearnerRoutes = { Learners: undefined; Learner: { learnerId: string } };
+import { LearnerScreen } from './LearnerScreen';
+import { type LearnerGroup, LearnersScreen } from './LearnersScreen';
 
-export const learnerScreens = <Stack.Group>{null}</Stack.Group>;
+export type LearnerRoutes = {
+  Learners: { group: LearnerGroup } | undefined;
+  Learner: { learnerId: string };
+};
+
+export const learnerScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Learners" component={LearnersScreen} />
+    <Stack.Screen name="Learner" component={LearnerScreen} />
+  </Stack.Group>
+);
