@@ -10,16 +10,27 @@ import { showToast } from '@/hooks/useToast';
 
 import { ClassesProvider } from './ClassesProvider';
 import { Navigation } from './navigation/Navigation';
+import { AccountDeletionProvider, useAccountDeletion } from './profile/AccountDeletion';
+import { DeletionScreen } from './profile/DeletionScreen';
 import { AccountLoading } from './sign-in/AccountLoading';
 import { WelcomeScreen } from './sign-in/WelcomeScreen';
 
 export function SignedIn(): ReactElement {
+  return (
+    <AccountDeletionProvider>
+      <AccountScreens />
+    </AccountDeletionProvider>
+  );
+}
+
+function AccountScreens(): ReactElement {
   const account = useAccount();
+  const deletion = useAccountDeletion();
   useRefusalNotice();
 
   const user = account.data;
   if (user === undefined) return <AccountLoading from={account} />;
-  if (user === null) return <WelcomeScreen />;
+  if (user === null) return deletion.requested ? <DeletionScreen /> : <WelcomeScreen />;
   return (
     <UserContext value={user}>
       {/* Another role or class starts again from Home: the open screens belong to the old one. */}

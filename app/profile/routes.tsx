@@ -1,5 +1,13 @@
 import { Stack } from '@/app/navigation/stack';
 
-export type ProfileRoutes = { Privacy: undefined };
+import { NameEditorScreen } from './NameEditorScreen';
+import { PrivacyScreen } from './PrivacyScreen';
 
-export const profileScreens = <Stack.Group>{null}</Stack.Group>;
+export type ProfileRoutes = { NameEditor: undefined; Privacy: undefined };
+
+export const profileScreens = (
+  <Stack.Group>
+    <Stack.Screen name="NameEditor" component={NameEditorScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+  </Stack.Group>
+);
