@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Header, Screen, Skeleton } from '@/components/ui';
+import { Screen, Scroll } from '@/components/ui';
+
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
+import { HomeHeader } from './HomeHeader';
+import { OpenInboxButton } from './OpenInboxButton';
+import { UnreadThreads } from './UnreadThreads';
 
 export function SupportHomeScreen(): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Screen header={<Header title={t('common.tabs.Home')} leave="none" />}>
-      <Skeleton />
+    <Screen header={<HomeHeader />}>
+      <Scroll>
+        <UnreadThreads />
+        <OpenInboxButton />
+        <NotificationPrompt />
+      </Scroll>
     </Screen>
   );
 }
