@@ -40,6 +40,11 @@ export type Files = {
   describe: (uri: string) => Promise<LocalFile>;
   /** Offers the text, as a UTF-8 file, to the share sheet. */
   share: (file: { name: string; mimeType: string; text: string }) => Promise<void>;
+  /** Copies a picked file, which the system may clear away, to where it stays until dropped. */
+  hold: (uri: string, id: string) => Promise<void>;
+  /** Ask each time: iOS moves the app's folders when it is updated. */
+  heldUri: (id: string) => Promise<string>;
+  drop: (id: string) => Promise<void>;
 };
 
 export type PushPermission = 'granted' | 'denied' | 'undetermined';

@@ -1,5 +1,7 @@
 import type { Files } from '@/services/types';
 
+import { previewMediaCache } from './mediaCache';
+
 export const previewFiles: Files = {
   async readBytes(uri) {
     const response = await fetch(uri);
@@ -19,4 +21,16 @@ export const previewFiles: Files = {
     link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
     link.click();
   },
+
+  async hold(uri, id) {
+    await previewMediaCache.keep(id, uri);
+  },
+
+  async heldUri(id) {
+    const uri = await previewMediaCache.find(id);
+    if (!uri) throw new Error(`No file is held as ${id}`);
+    return uri;
+  },
+
+  drop: previewMediaCache.forget,
 };

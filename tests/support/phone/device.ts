@@ -17,6 +17,9 @@ export function memoryFiles() {
       bytes: bytesOf(uri).length,
     }),
     share: async (file) => void shared.push(file),
+    hold: async (uri, id) => void contents.set(`file:///held/${id}`, bytesOf(uri)),
+    heldUri: async (id) => `file:///held/${id}`,
+    drop: async (id) => void contents.delete(`file:///held/${id}`),
   };
   return { ...files, contents, shared };
 }
