@@ -7,6 +7,8 @@ import { usePicture } from '@/hooks/usePicture';
 import { themedStyles } from '@/hooks/useTheme';
 import type { MediaSource } from '@/services/media';
 
+import { Tappable } from './ui';
+
 type Props = {
   source: MediaSource | null;
   /** Gives the picture its size. */
@@ -14,15 +16,23 @@ type Props = {
   /** Left out for a picture that only decorates. */
   label?: string;
   fit?: ImageContentFit;
+  onPress?: () => void;
   /** Shown in place of a missing picture. Without it, nothing is. */
   fallback?: (retry: () => void) => ReactNode;
 };
 
-export function Picture({ source, style, label = '', fit = 'cover', fallback }: Props): ReactNode {
+export function Picture({
+  source,
+  style,
+  label = '',
+  fit = 'cover',
+  onPress,
+  fallback,
+}: Props): ReactNode {
   const styles = useStyles();
   const { uri, missing, markBroken, retry } = usePicture(source);
   if (missing) return fallback?.(retry);
-  return (
+  const picture = (
     <View style={[styles.frame, style]}>
       {uri && (
         <Image
@@ -37,6 +47,12 @@ export function Picture({ source, style, label = '', fit = 'cover', fallback }: 
         />
       )}
     </View>
+  );
+  if (!onPress) return picture;
+  return (
+    <Tappable aria-label={label} onPress={onPress}>
+      {picture}
+    </Tappable>
   );
 }
 
