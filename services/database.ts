@@ -129,7 +129,8 @@ export class Database {
   ): DocumentOf<Name>[] {
     return snapshot.docs.flatMap((found) => {
       try {
-        return [parseDocument(name, found.id, found.data())];
+        // A write of this phone's shows before the server has stamped it.
+        return [parseDocument(name, found.id, found.data({ serverTimestamps: 'estimate' }))];
       } catch (error) {
         this.reportError(error);
         return [];
