@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { LANGUAGES } from './documents/people';
+import { LANGUAGES, PUSH_CHANNELS } from './documents/people';
 import { answersSchema, questionSchema, studyAssignmentSchema } from './documents/study';
 import * as field from './fields';
 import { LIMITS } from './limits';
@@ -16,6 +16,11 @@ export const callableInputs = {
   /** The name is copied to the leaderboard and to threads, which only the server writes. */
   rename: z.object({ displayName: field.name }),
   deleteAccount: z.object({}),
+  /** Takes the phone's token from whoever used the phone before, which rules could not allow. */
+  claimPushToken: z.object({
+    token: z.string().trim().min(1).max(4096),
+    channel: z.enum(PUSH_CHANNELS),
+  }),
 
   /**
    * `userId` is whose outbox this is: the call fails unless it matches the sign-in token.

@@ -8,6 +8,8 @@ export type Role = (typeof ROLES)[number];
 export const LANGUAGES = ['tr', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export const PUSH_CHANNELS = ['fcm', 'apns'] as const;
+
 export const userSchema = z.object({
   id: field.id,
   role: z.enum(ROLES),
@@ -26,7 +28,7 @@ export const userSchema = z.object({
   language: z.enum(LANGUAGES),
   notify: z.object({ reminders: z.boolean(), motivation: z.boolean(), chat: z.boolean() }),
   pushToken: z.string().nullable(),
-  pushChannel: z.enum(['fcm', 'apns']).nullable(),
+  pushChannel: z.enum(PUSH_CHANNELS).nullable(),
   lastActiveAt: field.instant.nullable(),
   createdAt: field.instant,
 });

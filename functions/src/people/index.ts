@@ -1,3 +1,4 @@
+export { claimPushToken } from './claimPushToken';
 export { deleteAccount } from './deleteAccount';
 export { dismissLearners } from './dismissLearners';
 export { placeLearners } from './placeLearners';
