@@ -4,6 +4,8 @@ import type { Action } from '@/domain/actions';
 import type { SyncReply } from '@/domain/callables';
 import type { MirroredName } from '@/domain/collections';
 
+import { ChatOutbox } from './chat/chatOutbox';
+import { connectMessages } from './chat/messageServer';
 import { Database } from './database';
 import { Media } from './media';
 import { newId } from './newId';
@@ -18,6 +20,7 @@ export type Session = Sources & {
   uid: string;
   callServer: CallServer;
   outbox: Outbox;
+  chatOutbox: ChatOutbox;
   media: Media;
   close: () => void;
 };
@@ -32,7 +35,7 @@ const RECORDS_OF_ACTION: Record<Action['kind'], MirroredName> = {
 };
 
 export async function openSession(uid: string, services: Services): Promise<Session> {
-  const { firebase, reportError } = services;
+  const { firebase, files, reportError } = services;
   const storage = await openStorage(`users/${uid}`, reportError);
   const database = new Database(firebase.db, reportError);
   const sources = { storage, database, queryClient: createQueryClient(reportError) };
@@ -47,19 +50,26 @@ export async function openSession(uid: string, services: Services): Promise<Sess
   }
 
   const outbox = new Outbox({ storage, send, newId, reportError });
+  const media = new Media(uid, services);
+  const server = connectMessages(database, uid);
+  const chatOutbox = new ChatOutbox({ storage, files, media, server, newId, reportError });
+
   function sendIf(ready: boolean): void {
-    if (ready) void outbox.sendNow();
+    if (!ready) return;
+    void outbox.sendNow();
+    void chatOutbox.sendNow();
   }
   const stopOnReconnect = onlineManager.subscribe(sendIf);
   const stopOnForeground = focusManager.subscribe(sendIf);
-  void outbox.sendNow();
+  sendIf(true);
 
   function close(): void {
     stopOnReconnect();
     stopOnForeground();
     outbox.close();
+    chatOutbox.close();
     sources.queryClient.clear();
   }
 
-  return { ...sources, uid, callServer, outbox, media: new Media(uid, services), close };
+  return { ...sources, uid, callServer, outbox, chatOutbox, media, close };
 }

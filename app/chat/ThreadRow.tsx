@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +10,12 @@ import type { Thread } from '@/domain/documents/chat';
 import type { Instant } from '@/domain/fields';
 import { useDates } from '@/hooks/useDates';
 
+import { useOpenThread } from './useThread';
 import { useThreadName } from './useThreadName';
 
 export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openThread = useOpenThread();
   const name = useThreadName(thread);
   const unread = unreadFor(useUser().id, thread);
   const { lastMessageAt } = thread;
@@ -25,7 +25,7 @@ export function ThreadRow({ thread }: { thread: Thread }): ReactElement {
       subtitle={previewText(thread, t)}
       leading={<Avatar name={name} />}
       trailing={lastMessageAt === null ? null : <Activity at={lastMessageAt} unread={unread} />}
-      onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
+      onPress={() => openThread(thread)}
     />
   );
 }

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, EmptyState, List, Loaded } from '@/components/ui';
+
+import { OlderButton } from './OlderButton';
+import { ThreadRow } from './ThreadRow';
+import { useStaffThreads } from './useStaffThreads';
+
+type Props = { emptyHint: string; emptyAction?: { label: string; onPress: () => void } };
+
+export function StaffThreads({ emptyHint, emptyAction }: Props): ReactElement {
+  const { t } = useTranslation();
+  const paged = useStaffThreads();
+  return (
+    <Loaded from={paged}>
+      {(threads) => (
+        <List
+          items={threads}
+          renderRow={(thread) => (
+            <Column gap="sm">
+              <ThreadRow thread={thread} />
+              {thread === threads.at(-1) && <OlderButton older={paged.older} />}
+            </Column>
+          )}
+          onEndReached={() => paged.older.load('scroll')}
+          empty={
+            <EmptyState
+              illustration="chat"
+              title={t('chat.noChats')}
+              hint={emptyHint}
+              action={emptyAction}
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
