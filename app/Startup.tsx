@@ -9,6 +9,7 @@ import { restoreLanguage } from '@/services/language';
 import { createSessionStore, followSignIn } from '@/services/sessionStore';
 import { openStorage, type Storage } from '@/services/storage';
 
+import { PushCleanUp } from './notifications/PushCleanUp';
 import { SignInScreen } from './sign-in/SignInScreen';
 import { SignedIn } from './SignedIn';
 
@@ -37,7 +38,10 @@ export function Startup(): ReactElement {
   return (
     <PhoneStorageContext value={phoneStorage}>
       {state.status === 'signedOut' ? (
-        <SignInScreen />
+        <>
+          <SignInScreen />
+          <PushCleanUp />
+        </>
       ) : (
         <SessionContext key={state.session.uid} value={state.session}>
           <QueryClientProvider client={state.session.queryClient}>

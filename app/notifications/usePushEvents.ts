@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useServices } from '@/contexts/services';
+import { useSession, useUser } from '@/contexts/session';
+import type { PushTarget } from '@/domain/pushTarget';
+
+/** Opens what a tapped notification names, and fetches the motivation message that one announces. */
+export function usePushEvents(): void {
+  const { push } = useServices();
+  const { queryClient } = useSession();
+  const { classId } = useUser();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    function open({ kind, id }: PushTarget): void {
+      if (kind === 'chat') navigation.navigate('Thread', { threadId: id });
+      if (kind === 'motivation') navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+      if (kind === 'assignment' && classId) navigation.navigate('Assignment', { assignmentId: id });
+    }
+
+    return push.onReceive(({ target, tapped }) => {
+      if (target.kind === 'motivation')
+        void queryClient.invalidateQueries({ queryKey: ['motivationDeliveries'] });
+      if (tapped) open(target);
+    });
+  }, [classId, navigation, push, queryClient]);
+}
