@@ -1,7 +1,7 @@
 import type { Answers, Question, StudyAssignment, Submission } from '../documents/study';
 import type { Instant } from '../fields';
-import { recordId } from '../ids';
 import { isLate, markAnswers, scoreOf } from './marking';
+import { newSubmission } from './newSubmission';
 
 type Lock = {
   userId: string;
@@ -23,17 +23,10 @@ export function lockedSubmission({
 }: Lock): Submission {
   const marks = markAnswers(questions, answers);
   return {
-    id: recordId(userId, assignment.id),
-    assignmentId: assignment.id,
-    userId,
-    classId: assignment.classId,
-    answers,
-    draftedAt: now,
-    state: 'in_progress',
+    ...newSubmission(userId, assignment, { answers, at: now }),
     lockedAt: now,
     marks,
     scorePct: scoreOf(marks),
     late: isLate(assignment.dueOn, now, timeZone),
-    submittedAt: null,
   };
 }

@@ -23,16 +23,19 @@ export function scoreOf(marks: Pick<Mark, 'correct'>[]): number {
   return percentOf(marks.filter((mark) => mark.correct).length, marks.length);
 }
 
+export function canBeGiven({ kind, options }: Prompt, given: string): boolean {
+  return kind === 'typed' || given === '' || options.includes(given);
+}
+
 /**
  * Whether these answers were given to these very questions: there is one for each, empty if it was
  * left blank, and every choice is still on offer.
  */
 export function answersFit(prompts: Prompt[], answers: Answers): boolean {
   if (Object.keys(answers).length !== prompts.length) return false;
-  return prompts.every(({ id, kind, options }) => {
-    const given = answers[id];
-    if (given === undefined) return false;
-    return kind === 'typed' || given === '' || options.includes(given);
+  return prompts.every((prompt) => {
+    const given = answers[prompt.id];
+    return given !== undefined && canBeGiven(prompt, given);
   });
 }
 

@@ -14,3 +14,7 @@ export function questionsOf({ id, classId, questions }: AssignmentInput): Questi
 export function promptOf({ id, prompt, kind, options }: Question): Prompt {
   return { id, prompt, kind, options };
 }
+
+export function audioPathsOf(questions: Question[]): (string | null)[] {
+  return questions.flatMap(({ audioTrUrl, audioEnUrl }) => [audioTrUrl, audioEnUrl]);
+}

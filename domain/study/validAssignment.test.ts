@@ -1,4 +1,4 @@
-import { validAssignmentSchema } from './validAssignment';
+import { assignmentFaults } from './validAssignment';
 
 const question = {
   id: 'q1',
@@ -10,22 +10,21 @@ const question = {
   audioEnUrl: 'teacher/en',
 };
 
-function issuesIn(status, questions) {
-  const assignment = { id: 'a1', classId: 'c1', title: 'Unit 1', dueOn: '2027-03-10' };
-  return validAssignmentSchema.safeParse({ ...assignment, status, questions }).error?.issues ?? [];
+function faultsIn(status, questions) {
+  return assignmentFaults({ status, questions });
 }
 
 test('a complete assignment can be published', () => {
-  expect(issuesIn('published', [question])).toEqual([]);
+  expect(faultsIn('published', [question])).toEqual([]);
 });
 
 test('a draft may lack its audio', () => {
-  expect(issuesIn('draft', [{ ...question, audioEnUrl: null }])).toEqual([]);
+  expect(faultsIn('draft', [{ ...question, audioEnUrl: null }])).toEqual([]);
 });
 
 test('a missing audio is named at its own field', () => {
-  expect(issuesIn('published', [{ ...question, audioEnUrl: null }])).toMatchObject([
-    { path: ['questions', 0, 'audioEnUrl'], params: { problem: 'audioMissing' } },
+  expect(faultsIn('published', [{ ...question, audioEnUrl: null }])).toMatchObject([
+    { path: ['questions', 0, 'audioEnUrl'], problem: 'audioMissing' },
   ]);
 });
 
@@ -33,8 +32,9 @@ test.each([
   ['noQuestions', []],
   ['repeatedQuestion', [question, question]],
   ['tooFewOptions', [{ ...question, options: ['is'] }]],
-  ['repeatedOption', [{ ...question, options: ['is', ' is '] }]],
+  ['repeatedOption', [{ ...question, options: ['is', 'is'] }]],
+  ['answerMissing', [{ ...question, kind: 'typed', answer: '' }]],
   ['answerNotAnOption', [{ ...question, answer: 'am' }]],
 ])('publishing is stopped by %s', (problem, questions) => {
-  expect(issuesIn('published', questions)).toMatchObject([{ params: { problem } }]);
+  expect(faultsIn('published', questions)).toMatchObject([{ problem }]);
 });

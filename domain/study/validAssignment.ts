@@ -1,6 +1,4 @@
-import type { z } from 'zod/v3';
-
-import { type CallableInput, callableInputs } from '../callables';
+import type { CallableInput } from '../callables';
 
 export type AssignmentInput = CallableInput<'saveAssignment'>;
 export type QuestionInput = AssignmentInput['questions'][number];
@@ -10,16 +8,23 @@ export type AssignmentProblem =
   | 'repeatedQuestion'
   | 'tooFewOptions'
   | 'repeatedOption'
+  | 'answerMissing'
   | 'answerNotAnOption'
   | 'audioMissing';
 
+/** In the teacher's form, a question's audio may be a file that has no path yet. */
+type WrittenQuestion = Pick<QuestionInput, 'id' | 'kind' | 'options' | 'answer'> & {
+  audioTrUrl: unknown;
+  audioEnUrl: unknown;
+};
+
 type Fault = { problem: AssignmentProblem; path: (string | number)[] };
 
-const FEWEST_OPTIONS = 2;
+export const FEWEST_OPTIONS = 2;
 const AUDIO_FIELDS = ['audioTrUrl', 'audioEnUrl'] as const;
 
-function answerFaults({ kind, options, answer }: QuestionInput): Fault[] {
-  if (kind === 'typed') return [];
+function answerFaults({ kind, options, answer }: WrittenQuestion): Fault[] {
+  if (kind === 'typed') return answer ? [] : [{ problem: 'answerMissing', path: ['answer'] }];
   if (options.length < FEWEST_OPTIONS) return [{ problem: 'tooFewOptions', path: ['options'] }];
   if (new Set(options).size < options.length) {
     return [{ problem: 'repeatedOption', path: ['options'] }];
@@ -27,7 +32,7 @@ function answerFaults({ kind, options, answer }: QuestionInput): Fault[] {
   return options.includes(answer) ? [] : [{ problem: 'answerNotAnOption', path: ['answer'] }];
 }
 
-function audioFaults(question: QuestionInput): Fault[] {
+function audioFaults(question: WrittenQuestion): Fault[] {
   const missing = AUDIO_FIELDS.filter((name) => question[name] === null);
   return missing.map((name) => ({ problem: 'audioMissing', path: [name] }));
 }
@@ -36,7 +41,10 @@ function audioFaults(question: QuestionInput): Fault[] {
 export function assignmentFaults({
   status,
   questions,
-}: Pick<AssignmentInput, 'status' | 'questions'>): Fault[] {
+}: {
+  status: AssignmentInput['status'];
+  questions: WrittenQuestion[];
+}): Fault[] {
   const isDraft = status === 'draft';
   if (!isDraft && questions.length === 0) return [{ problem: 'noQuestions', path: ['questions'] }];
   if (new Set(questions.map(({ id }) => id)).size < questions.length) {
@@ -47,12 +55,3 @@ export function assignmentFaults({
     return faults.map(({ problem, path }) => ({ problem, path: ['questions', index, ...path] }));
   });
 }
-
-/** For the teacher's form. Each issue names its fault in `params.problem`. */
-export const validAssignmentSchema = callableInputs.saveAssignment.superRefine(
-  (assignment: AssignmentInput, context: z.RefinementCtx) => {
-    for (const { problem, path } of assignmentFaults(assignment)) {
-      context.addIssue({ code: 'custom', path, params: { problem } });
-    }
-  },
-);

@@ -1,6 +1,6 @@
 import type { ActionOf } from '../actions';
 import type { StudyAssignment, Submission } from '../documents/study';
-import { recordId } from '../ids';
+import { newSubmission } from '../study/newSubmission';
 
 type Subject = { userId: string; assignment: Pick<StudyAssignment, 'id' | 'classId' | 'status'> };
 
@@ -18,18 +18,5 @@ export function submissionAfterDraft(
     return stands ? submission : { ...submission, answers, draftedAt: at };
   }
   if (assignment.status === 'closed') return null;
-  return {
-    id: recordId(userId, assignment.id),
-    assignmentId: assignment.id,
-    userId,
-    classId: assignment.classId,
-    answers,
-    draftedAt: at,
-    state: 'in_progress',
-    lockedAt: null,
-    marks: [],
-    scorePct: 0,
-    late: false,
-    submittedAt: null,
-  };
+  return newSubmission(userId, assignment, { answers, at });
 }
