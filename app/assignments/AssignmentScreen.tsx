@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { EmptyState, Header, Screen, Scroll } from '@/components/ui';
+import { countAnswered } from '@/domain/study/draft';
+import type { Work } from '@/domain/study/work';
+import { useRefreshScreen } from '@/hooks/useRefreshScreen';
+
+import { CheckStep } from './CheckStep';
+import { MissingAssignment } from './MissingAssignment';
+import { QuestionsStep } from './QuestionsStep';
+import { ResultStep } from './ResultStep';
+import { useStudyAgenda } from './useStudyAgenda';
+
+/** The submission decides the step, so a learner who leaves comes back to where they were. */
+export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactElement {
+  const agenda = useStudyAgenda();
+  const work = agenda.data?.all.find(({ id }) => id === route.params.assignmentId);
+  if (!work) return <MissingAssignment from={agenda} />;
+
+  const { assignment, submission, stage } = work;
+  if (stage === 'missed') return <ClosedAssignment work={work} />;
+  if (!submission || stage === 'draft') return <QuestionsStep key={work.id} work={work} />;
+  if (stage === 'locked') return <CheckStep assignment={assignment} submission={submission} />;
+  return <ResultStep assignment={assignment} submission={submission} />;
+}
+
+function ClosedAssignment({ work }: { work: Work }): ReactElement {
+  const { t } = useTranslation();
+  const hasDraft = countAnswered(work.answers) > 0;
+  return (
+    <Screen header={<Header title={work.assignment.title} />}>
+      <Scroll onRefresh={useRefreshScreen()}>
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('assignments.closed')}
+          hint={t(hasDraft ? 'assignments.closedWithDraftHint' : 'assignments.closedHint')}
+        />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+import { AnswerOption } from '@/components/AnswerOption';
+import { Card, Column, Field, Input, Text } from '@/components/ui';
+import type { Prompt } from '@/domain/documents/study';
+import { LIMITS } from '@/domain/limits';
+
+type AnswerProps = {
+  prompt: Prompt;
+  answer: string;
+  disabled: boolean;
+  onAnswer: (answer: string) => void;
+};
+
+export function QuestionCard({
+  position,
+  ...answering
+}: AnswerProps & { position: string }): ReactElement {
+  const { prompt, kind } = answering.prompt;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${position}. ${prompt}`);
+  }, [position, prompt]);
+
+  return (
+    <>
+      <Card gap="sm">
+        <Text variant="caption" tone="muted">
+          {position}
+        </Text>
+        <Text variant="title">{prompt}</Text>
+      </Card>
+      {kind === 'choice' ? <Options {...answering} /> : <TypedAnswer {...answering} />}
+    </>
+  );
+}
+
+function Options({ prompt, answer, disabled, onAnswer }: AnswerProps): ReactElement {
+  return (
+    <Column gap="sm" role="radiogroup">
+      {prompt.options.map((option, index) => (
+        <AnswerOption
+          key={option}
+          index={index}
+          text={option}
+          mark={option === answer ? 'chosen' : undefined}
+          disabled={disabled}
+          onPress={() => onAnswer(option)}
+        />
+      ))}
+    </Column>
+  );
+}
+
+function TypedAnswer({ answer, disabled, onAnswer }: AnswerProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t('assignments.yourAnswer');
+  return (
+    <Field label={label} hint={t('assignments.typedHint')}>
+      <Input
+        label={label}
+        value={answer}
+        onChangeText={onAnswer}
+        readOnly={disabled}
+        maxLength={LIMITS.sentenceCharacters}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        // Android's usual keyboard suggests spellings even with autocorrect off.
+        keyboardType={Platform.select({ android: 'visible-password' })}
+      />
+    </Field>
+  );
+}

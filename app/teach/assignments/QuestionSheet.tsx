@@ -1,0 +1,107 @@
+import { type ReactElement, useEffect } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormAudio, FormChips, FormText } from '@/components/form';
+import { Button, Column, FieldError, Sheet } from '@/components/ui';
+import { promptSchema } from '@/domain/documents/study';
+import { FEWEST_OPTIONS } from '@/domain/study/validAssignment';
+
+import { type EditorForm, OPTION_LETTERS } from './assignmentValues';
+
+// A keyboard set to Turkish would "correct" English words, and wrong options are wrong on purpose.
+const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+type FieldsProps = { form: EditorForm; index: number };
+
+/** Edits one question of the form in place, so closing it loses nothing. */
+export function QuestionSheet({
+  form,
+  index,
+  onClose,
+}: FieldsProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { control, trigger } = form;
+  const name = `questions.${index}` as const;
+  const question = useWatch({ control, name });
+  const { errors, isSubmitted } = useFormState({ control });
+  const { options, answer } = errors.questions?.[index] ?? {};
+  const keyError = options?.root?.message ?? options?.message ?? answer?.message;
+
+  // A fault can span several fields, and the form itself checks again only the one that changed.
+  useEffect(() => {
+    if (isSubmitted) void trigger('questions');
+  }, [isSubmitted, question, trigger]);
+
+  return (
+    <Sheet visible title={t('assignmentEditor.question', { number: index + 1 })} onClose={onClose}>
+      <Column>
+        <FormText
+          control={control}
+          name={`${name}.prompt`}
+          label={t('assignmentEditor.prompt')}
+          placeholder={t('assignmentEditor.promptExample')}
+          autoCorrect={false}
+          multiline
+        />
+        <FormChips
+          control={control}
+          name={`${name}.kind`}
+          label={t('assignmentEditor.kind')}
+          choices={promptSchema.shape.kind.options.map((value) => ({
+            value,
+            label: t(`assignmentEditor.kinds.${value}`),
+          }))}
+        />
+        {question.kind === 'choice' ? (
+          <OptionFields form={form} index={index} />
+        ) : (
+          <FormText
+            control={control}
+            name={`${name}.typedAnswer`}
+            label={t('assignments.correctAnswer')}
+            hint={t('assignments.typedHint')}
+            {...AS_TYPED}
+          />
+        )}
+        {keyError ? <FieldError text={keyError} /> : null}
+        <FormAudio
+          control={control}
+          name={`${name}.audioTrUrl`}
+          label={t('assignmentEditor.audioTr')}
+        />
+        <FormAudio
+          control={control}
+          name={`${name}.audioEnUrl`}
+          label={t('assignmentEditor.audioEn')}
+          hint={t('assignmentEditor.audioHint')}
+        />
+        <Button label={t('assignmentEditor.done')} onPress={onClose} />
+      </Column>
+    </Sheet>
+  );
+}
+
+function OptionFields({ form: { control }, index }: FieldsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {OPTION_LETTERS.map((letter, place) => (
+        <FormText
+          key={letter}
+          control={control}
+          name={`questions.${index}.options.${place}`}
+          label={t('assignmentEditor.option', { letter })}
+          placeholder={place < FEWEST_OPTIONS ? undefined : t('assignmentEditor.optional')}
+          {...AS_TYPED}
+        />
+      ))}
+      <FormChips
+        control={control}
+        name={`questions.${index}.correctLetter`}
+        label={t('assignmentEditor.correctOption')}
+        choices={OPTION_LETTERS.map((letter) => ({ value: letter, label: letter }))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod/v3';
+
+import { type AudioChoice, audioChoiceSchema } from '@/components/form';
+import { addDays } from '@/domain/classTime';
+import { promptSchema, studyAssignmentSchema } from '@/domain/documents/study';
+import type { Day } from '@/domain/fields';
+import { LIMITS } from '@/domain/limits';
+import { assignmentFaults, type QuestionInput } from '@/domain/study/validAssignment';
+import { newId } from '@/services/newId';
+
+import type { SavedAssignment } from './useClassAssignments';
+
+export const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
+const USUAL_DAYS_TO_FINISH = 7;
+
+/** It has the fields of both kinds, so that changing the kind loses nothing typed. */
+const questionValuesSchema = promptSchema.extend({
+  options: z.array(z.string().trim().max(LIMITS.optionCharacters)),
+  correctLetter: z.string(),
+  typedAnswer: z.string().trim().max(LIMITS.sentenceCharacters),
+  audioTrUrl: audioChoiceSchema.nullable(),
+  audioEnUrl: audioChoiceSchema.nullable(),
+});
+export type QuestionValues = z.infer<typeof questionValuesSchema>;
+
+/** Options left empty are not offered. */
+export function keyOf({
+  kind,
+  options,
+  correctLetter,
+  typedAnswer,
+}: QuestionValues): Pick<QuestionInput, 'options' | 'answer'> {
+  if (kind === 'typed') return { options: [], answer: typedAnswer };
+  const answer = options[OPTION_LETTERS.indexOf(correctLetter)] ?? '';
+  return { options: options.filter((option) => option !== ''), answer };
+}
+
+export const assignmentValuesSchema = studyAssignmentSchema
+  .pick({ title: true, dueOn: true, status: true })
+  .extend({ questions: z.array(questionValuesSchema) })
+  .superRefine(({ status, questions }, context) => {
+    const written = questions.map((question) => ({ ...question, ...keyOf(question) }));
+    for (const { problem, path } of assignmentFaults({ status, questions: written })) {
+      context.addIssue({ code: 'custom', path, params: { problem } });
+    }
+  });
+export type AssignmentValues = z.infer<typeof assignmentValuesSchema>;
+export type EditorForm = UseFormReturn<AssignmentValues, unknown, AssignmentValues>;
+
+function savedAudio(path: string | null): AudioChoice | null {
+  return path ? { source: path, durationSec: 0 } : null;
+}
+
+function questionValuesOf({
+  id,
+  prompt,
+  kind,
+  options,
+  answer,
+  audioTrUrl,
+  audioEnUrl,
+}: QuestionInput): QuestionValues {
+  return {
+    id,
+    prompt,
+    kind,
+    options: OPTION_LETTERS.map((_, index) => options[index] ?? ''),
+    correctLetter: OPTION_LETTERS[options.indexOf(answer)] ?? '',
+    typedAnswer: kind === 'typed' ? answer : '',
+    audioTrUrl: savedAudio(audioTrUrl),
+    audioEnUrl: savedAudio(audioEnUrl),
+  };
+}
+
+export function emptyQuestion(): QuestionValues {
+  return questionValuesOf({
+    id: newId(),
+    prompt: '',
+    kind: 'choice',
+    options: [],
+    answer: '',
+    audioTrUrl: null,
+    audioEnUrl: null,
+  });
+}
+
+export function isEmptyQuestion({
+  prompt,
+  options,
+  typedAnswer,
+  audioTrUrl,
+  audioEnUrl,
+}: QuestionValues): boolean {
+  return ![prompt, ...options, typedAnswer, audioTrUrl, audioEnUrl].some(Boolean);
+}
+
+export function valuesOf(saved: SavedAssignment | undefined, today: Day): AssignmentValues {
+  return {
+    title: saved?.title ?? '',
+    dueOn: saved?.dueOn ?? addDays(today, USUAL_DAYS_TO_FINISH),
+    status: saved?.status ?? 'draft',
+    questions: saved?.questions.map(questionValuesOf) ?? [],
+  };
+}
