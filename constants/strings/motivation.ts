@@ -1,5 +1,74 @@
-const en = {};
+const en = {
+  fromTeacher: 'A message from your teacher',
+  new: 'New',
+  title: 'Motivation',
+  newMessage: 'New message',
+  editMessage: 'Edit message',
+  none: 'No messages yet',
+  noneHint: 'Record a few kind words for a Tuesday or Thursday morning.',
+  gone: 'This message is no longer there',
+  recipient: 'Send to',
+  wholeClass: 'Whole class',
+  formerLearner: 'A former learner',
+  searchForMore: 'Search by name to find the others.',
+  sendOn: 'Day',
+  sendOnHint:
+    'A Tuesday or Thursday. It goes out at 09:00 class time, or shortly if that has passed.',
+  audio: 'Your message',
+  schedule: 'Schedule',
+  scheduled: 'Scheduled',
+  sent: 'Sent',
+  playedBy: 'Played by {{played}}',
+  playedOf: 'Played by {{played}} of {{total}}',
+  played: 'Played',
+  notPlayed: 'Not played',
+  undelivered: 'Nobody has it yet',
+  undeliveredHint: 'Sending can take a few minutes. Pull down to look again.',
+  delete: {
+    title: 'Delete this message?',
+    body: 'It will not be sent, and its recording is deleted.',
+  },
+  problems: {
+    notMotivationDay: 'Choose a Tuesday or a Thursday.',
+    inThePast: 'That day has passed. Choose a later one.',
+    leftClass: 'This learner has left the class. Choose someone else.',
+  },
+};
 
-const tr: typeof en = {};
+const tr: typeof en = {
+  fromTeacher: 'Öğretmeninden mesaj',
+  new: 'Yeni',
+  title: 'Motivasyon',
+  newMessage: 'Yeni mesaj',
+  editMessage: 'Mesajı düzenle',
+  none: 'Henüz mesaj yok',
+  noneHint: 'Salı ya da perşembe sabahı için birkaç güzel söz kaydet.',
+  gone: 'Bu mesaj artık yok',
+  recipient: 'Kime',
+  wholeClass: 'Tüm sınıf',
+  formerLearner: 'Eski bir öğrenci',
+  searchForMore: 'Diğerlerini bulmak için adıyla ara.',
+  sendOn: 'Gün',
+  sendOnHint: 'Salı ya da perşembe. Sınıf saatiyle 09:00’da, o saat geçtiyse birazdan gönderilir.',
+  audio: 'Mesajın',
+  schedule: 'Planla',
+  scheduled: 'Planlandı',
+  sent: 'Gönderildi',
+  playedBy: '{{played}} kişi dinledi',
+  playedOf: 'Dinleyenler: {{played}} / {{total}}',
+  played: 'Dinledi',
+  notPlayed: 'Dinlemedi',
+  undelivered: 'Henüz kimseye ulaşmadı',
+  undeliveredHint: 'Gönderim birkaç dakika sürebilir. Yenilemek için aşağı çek.',
+  delete: {
+    title: 'Bu mesaj silinsin mi?',
+    body: 'Mesaj gönderilmez ve ses kaydı silinir.',
+  },
+  problems: {
+    notMotivationDay: 'Salı ya da perşembe gününü seç.',
+    inThePast: 'Bu tarih geçti. Daha ileri bir gün seç.',
+    leftClass: 'Bu öğrenci sınıftan ayrıldı. Başka birini seç.',
+  },
+};
 
 export const motivation = { en, tr };

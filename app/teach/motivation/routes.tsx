@@ -1,5 +1,16 @@
 import { Stack } from '@/app/navigation/stack';
 
-export type MotivationRoutes = { MotivationSchedule: undefined };
+import { MotivationMessageScreen } from './MotivationMessageScreen';
+import { MotivationScheduleScreen } from './MotivationScheduleScreen';
 
-export const motivationScreens = <Stack.Group>{null}</Stack.Group>;
+export type MotivationRoutes = {
+  MotivationSchedule: undefined;
+  MotivationMessage: { messageId?: string };
+};
+
+export const motivationScreens = (
+  <Stack.Group>
+    <Stack.Screen name="MotivationSchedule" component={MotivationScheduleScreen} />
+    <Stack.Screen name="MotivationMessage" component={MotivationMessageScreen} />
+  </Stack.Group>
+);

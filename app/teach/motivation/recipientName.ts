@@ -1,0 +1,8 @@
+import type { TFunction } from 'i18next';
+
+import type { User } from '@/domain/documents/people';
+
+export function recipientName(userId: string | null, learners: User[], t: TFunction): string {
+  if (userId === null) return t('motivation.wholeClass');
+  return learners.find(({ id }) => id === userId)?.displayName ?? t('motivation.formerLearner');
+}
