@@ -1,6 +1,7 @@
 const en = {
   new: 'New assignment',
   edit: 'Edit assignment',
+  deleteLabel: 'Delete assignment',
   none: 'No assignments yet',
   noneHint: 'Write a few questions, record their answers and publish them to the class.',
   title: 'Title',
@@ -73,6 +74,7 @@ const en = {
 const tr: typeof en = {
   new: 'Yeni ödev',
   edit: 'Ödevi düzenle',
+  deleteLabel: 'Ödevi sil',
   none: 'Henüz ödev yok',
   noneHint: 'Birkaç soru yaz, cevaplarını seslendir ve sınıfa yayımla.',
   title: 'Başlık',

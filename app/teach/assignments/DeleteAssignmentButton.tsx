@@ -12,6 +12,7 @@ export function DeleteAssignmentButton({ assignment, onDeleted }: Props): ReactE
   const { t } = useTranslation();
   return (
     <DeleteButton
+      label={t('assignmentEditor.deleteLabel')}
       question={t('assignmentEditor.delete', { returnObjects: true })}
       remove={useDeleteAssignment(assignment)}
       changes={['studyAssignments']}

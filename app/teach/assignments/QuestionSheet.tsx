@@ -24,9 +24,7 @@ export function QuestionSheet({
   const { control, trigger } = form;
   const name = `questions.${index}` as const;
   const question = useWatch({ control, name });
-  const { errors, isSubmitted } = useFormState({ control });
-  const { options, answer } = errors.questions?.[index] ?? {};
-  const keyError = options?.root?.message ?? options?.message ?? answer?.message;
+  const { isSubmitted } = useFormState({ control });
 
   // A fault can span several fields, and the form itself checks again only the one that changed.
   useEffect(() => {
@@ -58,13 +56,12 @@ export function QuestionSheet({
         ) : (
           <FormText
             control={control}
-            name={`${name}.typedAnswer`}
+            name={`${name}.answer`}
             label={t('assignments.correctAnswer')}
             hint={t('assignments.typedHint')}
             {...AS_TYPED}
           />
         )}
-        {keyError ? <FieldError text={keyError} /> : null}
         <FormAudio
           control={control}
           name={`${name}.audioTrUrl`}
@@ -84,6 +81,8 @@ export function QuestionSheet({
 
 function OptionFields({ form: { control }, index }: FieldsProps): ReactElement {
   const { t } = useTranslation();
+  const { options, answer } = useFormState({ control }).errors.questions?.[index] ?? {};
+  const error = options?.root?.message ?? options?.message ?? answer?.message;
   return (
     <>
       {OPTION_LETTERS.map((letter, place) => (
@@ -102,6 +101,7 @@ function OptionFields({ form: { control }, index }: FieldsProps): ReactElement {
         label={t('assignmentEditor.correctOption')}
         choices={OPTION_LETTERS.map((letter) => ({ value: letter, label: letter }))}
       />
+      {error ? <FieldError text={error} /> : null}
     </>
   );
 }

@@ -14,11 +14,14 @@ import type { SavedAssignment } from './useClassAssignments';
 export const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
 const USUAL_DAYS_TO_FINISH = 7;
 
-/** It has the fields of both kinds, so that changing the kind loses nothing typed. */
+/**
+ * It has a choice's `options` and `correctLetter` beside a typed question's `answer`, so that
+ * changing the kind loses nothing.
+ */
 const questionValuesSchema = promptSchema.extend({
   options: z.array(z.string().trim().max(LIMITS.optionCharacters)),
   correctLetter: z.string(),
-  typedAnswer: z.string().trim().max(LIMITS.sentenceCharacters),
+  answer: z.string().trim().max(LIMITS.sentenceCharacters),
   audioTrUrl: audioChoiceSchema.nullable(),
   audioEnUrl: audioChoiceSchema.nullable(),
 });
@@ -29,11 +32,11 @@ export function keyOf({
   kind,
   options,
   correctLetter,
-  typedAnswer,
+  answer,
 }: QuestionValues): Pick<QuestionInput, 'options' | 'answer'> {
-  if (kind === 'typed') return { options: [], answer: typedAnswer };
-  const answer = options[OPTION_LETTERS.indexOf(correctLetter)] ?? '';
-  return { options: options.filter((option) => option !== ''), answer };
+  if (kind === 'typed') return { options: [], answer };
+  const correct = options[OPTION_LETTERS.indexOf(correctLetter)] ?? '';
+  return { options: options.filter((option) => option !== ''), answer: correct };
 }
 
 export const assignmentValuesSchema = studyAssignmentSchema
@@ -67,7 +70,7 @@ function questionValuesOf({
     kind,
     options: OPTION_LETTERS.map((_, index) => options[index] ?? ''),
     correctLetter: OPTION_LETTERS[options.indexOf(answer)] ?? '',
-    typedAnswer: kind === 'typed' ? answer : '',
+    answer: kind === 'typed' ? answer : '',
     audioTrUrl: savedAudio(audioTrUrl),
     audioEnUrl: savedAudio(audioEnUrl),
   };
@@ -88,11 +91,11 @@ export function emptyQuestion(): QuestionValues {
 export function isEmptyQuestion({
   prompt,
   options,
-  typedAnswer,
+  answer,
   audioTrUrl,
   audioEnUrl,
 }: QuestionValues): boolean {
-  return ![prompt, ...options, typedAnswer, audioTrUrl, audioEnUrl].some(Boolean);
+  return ![prompt, ...options, answer, audioTrUrl, audioEnUrl].some(Boolean);
 }
 
 export function valuesOf(saved: SavedAssignment | undefined, today: Day): AssignmentValues {
