@@ -20,6 +20,8 @@ export const actionSchema = z.discriminatedUnion('kind', [
     slot: field.count.max(QUESTIONS_IN_ROUND - 1),
     sentenceId: field.id,
     picked: field.option,
+    /** The answer in the phone's copy of the sentence, which may be from before an edit. */
+    heldAnswer: field.option.optional(),
     lifeline: lifelineSchema,
   }),
   stamped.extend({

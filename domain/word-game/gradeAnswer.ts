@@ -3,15 +3,19 @@ import { coinsForAnswer } from '../coins/rewards';
 import type { Sentence } from '../documents/wordGame';
 
 type AnswerKey = Pick<Sentence, 'answer' | 'pastAnswers'>;
+type Attempt = Pick<ActionOf<'answer'>, 'picked' | 'heldAnswer' | 'lifeline'>;
 
-export function isCorrectPick({ answer, pastAnswers }: AnswerKey, picked: string): boolean {
-  return picked === answer || pastAnswers.includes(picked);
+export type Grade = { correct: boolean; coins: number };
+
+/** A past answer is right only from a phone that had not heard of the edit. */
+export function isCorrectPick(
+  { answer, pastAnswers }: AnswerKey,
+  { picked, heldAnswer = picked }: Attempt,
+): boolean {
+  return picked === answer || (picked === heldAnswer && pastAnswers.includes(picked));
 }
 
-export function gradeAnswer(
-  sentence: AnswerKey,
-  { picked, lifeline }: Pick<ActionOf<'answer'>, 'picked' | 'lifeline'>,
-): { correct: boolean; coins: number } {
-  const correct = isCorrectPick(sentence, picked);
-  return { correct, coins: coinsForAnswer({ correct, usedLifeline: lifeline !== 'none' }) };
+export function gradeAnswer(sentence: AnswerKey, attempt: Attempt): Grade {
+  const correct = isCorrectPick(sentence, attempt);
+  return { correct, coins: coinsForAnswer({ correct, usedLifeline: attempt.lifeline !== 'none' }) };
 }

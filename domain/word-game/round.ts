@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { type NewAction, QUESTIONS_IN_ROUND } from '../actions';
+import { type ActionOf, type NewAction, QUESTIONS_IN_ROUND } from '../actions';
 import {
   gameModeSchema,
   type Lifeline,
@@ -9,7 +9,7 @@ import {
   sentenceSchema,
 } from '../documents/wordGame';
 import * as field from '../fields';
-import { gradeAnswer } from './gradeAnswer';
+import { type Grade, gradeAnswer } from './gradeAnswer';
 import { audienceVotes, friendsWord } from './lifelines';
 import type { Random } from './random';
 
@@ -39,7 +39,7 @@ export type Round = z.infer<typeof roundSchema>;
 
 export type RoundSummary = { correctCount: number; coins: number; missed: Sentence[] };
 
-type Help = Exclude<Lifeline, 'none'>;
+export type Help = Exclude<Lifeline, 'none'>;
 
 /** Null once the round is over. */
 export function currentQuestion(round: Round): RoundQuestion | null {
@@ -85,6 +85,7 @@ export function answerAction(round: Round, picked: string): NewAction | null {
     slot: round.slot,
     sentenceId: question.sentence.id,
     picked,
+    heldAnswer: question.sentence.answer,
     lifeline: question.lifeline,
   };
 }
@@ -101,12 +102,9 @@ export function roundAfterContinue(round: Round): Round {
 }
 
 /** Null until the question is answered. */
-export function gradeQuestion({
-  sentence,
-  picked,
-  lifeline,
-}: RoundQuestion): ReturnType<typeof gradeAnswer> | null {
-  return picked === null ? null : gradeAnswer(sentence, { picked, lifeline });
+export function gradeQuestion({ sentence, picked, lifeline }: RoundQuestion): Grade | null {
+  if (picked === null) return null;
+  return gradeAnswer(sentence, { picked, lifeline, heldAnswer: sentence.answer });
 }
 
 /** The round so far. A sentence missed twice is listed once. */
@@ -118,4 +116,11 @@ export function summariseRound({ questions }: Round): RoundSummary {
     coins: grades.reduce((total, grade) => total + (grade?.coins ?? 0), 0),
     missed: [...new Map(missed.map(({ sentence }) => [sentence.id, sentence])).values()],
   };
+}
+
+/** The part of the round's coins that the server has not answered for yet. */
+export function pendingCoins(round: Round, unconfirmed: ActionOf<'answer'>[]): number {
+  const slots = unconfirmed.filter(({ roundId }) => roundId === round.id).map(({ slot }) => slot);
+  const questions = round.questions.filter((_question, slot) => slots.includes(slot));
+  return summariseRound({ ...round, questions }).coins;
 }

@@ -17,7 +17,7 @@ export function wrongWordAfterAnswer(
   answer: ActionOf<'answer'>,
   { userId, sentence }: Subject,
 ): WrongWord | null {
-  if (!isCorrectPick(sentence, answer.picked)) {
+  if (!isCorrectPick(sentence, answer)) {
     return {
       id: recordId(userId, sentence.id),
       userId,
