@@ -1,7 +1,7 @@
-import { QUESTIONS_IN_ROUND } from '../actions';
+import { type ActionOf, QUESTIONS_IN_ROUND } from '../actions';
 import type { Sentence, WrongWord } from '../documents/wordGame';
 import { keepApart } from './keepApart';
-import { answersStillNeeded } from './wrongWords';
+import { answersStillNeeded, wrongWordAfterUnconfirmed } from './wrongWords';
 
 export type ReviewWord = { word: WrongWord; sentence: Sentence };
 
@@ -19,6 +19,22 @@ export function wordsToReview(words: WrongWord[], sentences: Sentence[]): Review
       const sentence = sentencesById.get(word.sentenceId);
       return sentence && !sentence.deleted ? [{ word, sentence }] : [];
     });
+}
+
+/** The list as it will stand once the server has counted the answers still on the phone. */
+export function wordsToReviewAfterUnconfirmed(
+  words: WrongWord[],
+  unconfirmed: ActionOf<'answer'>[],
+  { userId, sentencesById }: { userId: string; sentencesById: Map<string, Sentence> },
+): ReviewWord[] {
+  const confirmed = new Map(words.map((word) => [word.sentenceId, word]));
+  const sentenceIds = new Set([...words, ...unconfirmed].map(({ sentenceId }) => sentenceId));
+  const sentences = [...sentenceIds].flatMap((id) => sentencesById.get(id) ?? []);
+  const wordsNow = sentences.flatMap((sentence) => {
+    const word = confirmed.get(sentence.id) ?? null;
+    return wrongWordAfterUnconfirmed(word, unconfirmed, { userId, sentence }) ?? [];
+  });
+  return wordsToReview(wordsNow, sentences);
 }
 
 /** Every word that fits in the round is asked once before any is asked again. */

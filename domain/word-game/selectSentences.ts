@@ -19,6 +19,10 @@ export function availableSentences(sentences: Sentence[], currentPage: number): 
   return sentences.filter(({ page, deleted }) => !deleted && page <= currentPage);
 }
 
+export function isEnoughForRound(available: Sentence[]): boolean {
+  return available.length >= FEWEST_SENTENCES;
+}
+
 export function recentlySeenAfter(recentlySeenIds: string[], seenNowIds: string[]): string[] {
   const seenNow = new Set(seenNowIds);
   return [...recentlySeenIds.filter((id) => !seenNow.has(id)), ...seenNow].slice(-SEEN_IDS_KEPT);
@@ -55,7 +59,7 @@ function fillSlots(asked: Sentence[], slots: number, candidates: Sentence[]): Se
 /** The sentences of a round in the order asked, or none when the learner has too few. */
 export function selectSentences(sentences: Sentence[], selection: Selection): Sentence[] {
   const available = availableSentences(sentences, selection.currentPage);
-  if (available.length < FEWEST_SENTENCES) return [];
+  if (!isEnoughForRound(available)) return [];
 
   const recent = fillSlots([], RECENT_SLOTS, freshest(onRecentPages(available), selection));
   const all = fillSlots(recent, QUESTIONS_IN_ROUND, freshest(available, selection));

@@ -1,0 +1,83 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Column, Segments } from '@/components/ui';
+import { scrolling } from '@/components/ui/scrolling';
+import { SPACE, type Tone } from '@/constants/theme';
+import { useServices } from '@/contexts/services';
+import { gradeQuestion, type Round, type RoundQuestion } from '@/domain/word-game/round';
+
+import type { Game } from '../round/game';
+import type { Speech } from '../speech/useSpeech';
+import { Feedback } from './Feedback';
+import { FloatingCoins } from './FloatingCoins';
+import { FriendCard } from './FriendCard';
+import { Lifelines } from './Lifelines';
+import { Options } from './Options';
+import { QuestionCard } from './QuestionCard';
+
+type Props = { game: Game; round: Round; question: RoundQuestion; speech: Speech };
+
+function progressTones(round: Round): (Tone | null)[] {
+  return round.questions.map(gradeQuestion).map((grade, slot) => {
+    if (grade) return grade.correct ? 'right' : 'wrong';
+    return slot === round.slot ? 'accent' : null;
+  });
+}
+
+export function Question({ game, round, question, speech }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { reportError } = useServices();
+  const [coinsJustEarned, setCoinsJustEarned] = useState(0);
+  const { sentence, friend } = question;
+  const grade = gradeQuestion(question);
+  const caption = t('common.questionOf', { number: round.slot + 1, total: round.questions.length });
+
+  async function pick(word: string): Promise<void> {
+    const earned = await game.pick(word);
+    if (!earned) return;
+    setCoinsJustEarned(earned.coins);
+    const haptic = earned.correct
+      ? NotificationFeedbackType.Success
+      : NotificationFeedbackType.Error;
+    notificationAsync(haptic).catch(reportError);
+  }
+
+  return (
+    <>
+      <Segments tones={progressTones(round)} label={caption} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={scrolling.area}
+        contentContainerStyle={styles.question}
+      >
+        <QuestionCard
+          sentence={sentence}
+          word={grade && sentence.answer}
+          place={grade ? null : { caption, page: sentence.page }}
+        />
+        <Options question={question} onPick={pick} />
+      </ScrollView>
+      <Column gap="sm" style={styles.footer}>
+        {!grade && friend !== null && <FriendCard word={friend} />}
+        {!grade && <Lifelines round={round} onAsk={(help) => game.askFor(help)} />}
+        {grade && (
+          <Feedback
+            question={question}
+            grade={grade}
+            speech={speech}
+            onNext={() => game.moveOn()}
+          />
+        )}
+      </Column>
+      {coinsJustEarned > 0 && <FloatingCoins coins={coinsJustEarned} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  footer: { paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Column, Notice, Scroll, SectionTitle } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { type Round, summariseRound } from '@/domain/word-game/round';
+
+import { useWordsToReview } from '../review/useWordsToReview';
+import { SentenceCard } from '../SentenceCard';
+import { HearButton } from '../speech/HearButton';
+import type { Speech } from '../speech/useSpeech';
+import type { Game } from './game';
+import { ScoreCard } from './ScoreCard';
+import { useJustAppeared } from './useJustAppeared';
+
+type Props = { game: Game; round: Round; speech: Speech };
+
+export function Summary({ game, round, speech }: Props): ReactElement {
+  const { t } = useTranslation();
+  const justAppeared = useJustAppeared();
+  const toReview = useWordsToReview().data;
+  const { missed } = summariseRound(round);
+  const missedWords =
+    toReview?.filter(({ sentence }) => missed.some(({ id }) => id === sentence.id)) ?? [];
+  const allCleared = round.mode === 'review' && toReview?.length === 0;
+
+  return (
+    <>
+      <Scroll>
+        <ScoreCard round={round} />
+        {round.mode === 'review' && toReview && <WordsLeft count={toReview.length} />}
+        {missed.length > 0 && <SectionTitle title={t('wordGame.summary.missed')} />}
+        {missed.map((sentence) => (
+          <SentenceCard
+            key={sentence.id}
+            sentence={sentence}
+            trailing={<HearButton sentence={sentence} speech={speech} />}
+          />
+        ))}
+      </Scroll>
+      <Column gap="sm" style={styles.buttons}>
+        {missedWords.length > 0 && (
+          <Button
+            label={t('wordGame.summary.reviewNow')}
+            disabled={justAppeared}
+            onPress={() => game.startReview(missedWords)}
+          />
+        )}
+        <Button
+          label={t(allCleared ? 'wordGame.play' : 'wordGame.summary.playAgain')}
+          variant={missedWords.length > 0 ? 'secondary' : 'primary'}
+          disabled={justAppeared}
+          onPress={() => game.open(allCleared ? 'game' : round.mode)}
+        />
+      </Column>
+    </>
+  );
+}
+
+function WordsLeft({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  if (count > 0) return <Notice icon="refresh" title={t('wordGame.review.words', { count })} />;
+  return <Notice tone="right" icon="checkmark-done" title={t('wordGame.summary.allCleared')} />;
+}
+
+const styles = StyleSheet.create({ buttons: { paddingBottom: SPACE.md } });
