@@ -1,5 +1,13 @@
 import { Stack } from '@/app/navigation/stack';
 
-export type MusicRoutes = { MusicLibrary: undefined };
+import { MusicLibraryScreen } from './MusicLibraryScreen';
+import { TrackEditorScreen } from './TrackEditorScreen';
 
-export const musicScreens = <Stack.Group>{null}</Stack.Group>;
+export type MusicRoutes = { MusicLibrary: undefined; TrackEditor: { trackId?: string } };
+
+export const musicScreens = (
+  <Stack.Group>
+    <Stack.Screen name="MusicLibrary" component={MusicLibraryScreen} />
+    <Stack.Screen name="TrackEditor" component={TrackEditorScreen} />
+  </Stack.Group>
+);

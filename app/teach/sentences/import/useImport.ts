@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import { useClass } from '@/contexts/classes';
+import { useServices } from '@/contexts/services';
+import { useSession } from '@/contexts/session';
+import { LIMITS } from '@/domain/limits';
+import type { ImportPlan } from '@/domain/sentences/import/planImport';
+import { readText } from '@/domain/sentences/import/readText';
+import type { ImportRefusal, Reading } from '@/domain/sentences/import/types';
+import { type Task, useTask } from '@/hooks/useTask';
+import { pickDocument } from '@/services/pickers';
+import { readSpreadsheet } from '@/services/spreadsheet';
+
+import { importSentences, previewImport, type Progress } from './importSentences';
+
+// Phones give CSV files all sorts of types, and a narrower picker would grey some of them out.
+const ANY_FILE = ['*/*'];
+
+type Preview = { reading: Reading; plan: ImportPlan };
+
+export type Import = {
+  preview: Preview | null;
+  refusal: ImportRefusal | null;
+  /** How far saving has come, or had come when it failed. */
+  progress: Progress | null;
+  checkPasted: Task<string>;
+  checkFile: Task<void>;
+  save: Task<Reading>;
+  startOver: () => void;
+};
+
+export function useImport(onImported: () => void): Import {
+  const { files } = useServices();
+  const target = { session: useSession(), classId: useClass().id };
+  const [preview, setPreview] = useState<Preview | null>(null);
+  const [refusal, setRefusal] = useState<ImportRefusal | null>(null);
+  const [progress, setProgress] = useState<Progress | null>(null);
+
+  function show(reading: Reading, plan: ImportPlan | ImportRefusal): void {
+    setPreview(plan.ok ? { reading, plan } : null);
+    setRefusal(plan.ok ? null : plan);
+    setProgress(null);
+  }
+
+  async function check(reading: Reading): Promise<void> {
+    show(reading, await previewImport(reading, target));
+  }
+
+  const checkPasted = useTask((pasted: string) => check(readText(pasted)));
+
+  const checkFile = useTask(async () => {
+    const file = await pickDocument(ANY_FILE);
+    if (!file) return;
+    if (file.bytes > LIMITS.importBytes) setRefusal({ ok: false, problem: 'fileTooLarge' });
+    else await check(await readSpreadsheet(await files.readBytes(file.uri)));
+  });
+
+  const save = useTask(
+    async (reading: Reading) => {
+      const plan = await importSentences(reading, target, setProgress);
+      if (!plan.ok) show(reading, plan);
+      return plan.ok;
+    },
+    { changes: ['sentences'], onDone: (imported) => imported && onImported() },
+  );
+
+  return {
+    preview,
+    refusal,
+    progress,
+    checkPasted,
+    checkFile,
+    save,
+    startOver: () => setPreview(null),
+  };
+}
