@@ -10,7 +10,7 @@ import { gradeDictationItem } from '../dictation/gradeDictation';
 import { recordId } from '../ids';
 import { gradeListening } from '../listening/gradeListening';
 import type { Refusal } from '../refusals';
-import { progressAfterBookmark, progressAfterWatch } from '../videos/progress';
+import { progressAfterAction } from '../videos/progress';
 import { gradeAnswer } from '../word-game/gradeAnswer';
 import { wrongWordAfterAnswer } from '../word-game/wrongWords';
 import { type Batch, findRecord, rewardOnce, saveRecord } from './batch';
@@ -54,10 +54,7 @@ function applyToLesson(batch: Batch, action: ActionOf<'watch' | 'bookmark'>): Re
   if (!isOrWasInClass(batch, lesson.classId)) return 'notAllowed';
 
   const before = findRecord(batch, 'lessonProgress', recordId(learner.id, lesson.id));
-  const after =
-    action.kind === 'watch'
-      ? progressAfterWatch(before, action, { learner, lesson })
-      : progressAfterBookmark(before, action, { learner, lesson });
+  const after = progressAfterAction(before, action, { learner, lesson });
   saveRecord(batch, 'lessonProgress', after);
 
   if (after?.watched && !before?.watched) {

@@ -5,6 +5,7 @@ import {
   type LearnerCalendar,
 } from '../currentAssignment';
 import type { Lesson, LessonProgress, VideoAssignment } from '../documents/videos';
+import { searchFor } from '../names';
 import { lessonPercent, progressInCurrentVideo } from './progress';
 import { standingOn } from './standing';
 
@@ -105,6 +106,18 @@ export function myVideos(course: Course, calendar: Calendar): MyVideos {
 export function passesFilter({ watched, saved }: VideoRow, filter: VideoFilter): boolean {
   if (filter === 'unwatched') return !watched;
   return filter === 'all' || saved;
+}
+
+/** Each matching lesson once, with unfinished assignments first. */
+export function findVideos(videos: MyVideos, filter: VideoFilter, typed: string): VideoRow[] {
+  const { current, otherUnfinished, lessons } = videos;
+  const pressing = current && !current.watched ? [current, ...otherUnfinished] : [];
+  const matches = searchFor(typed);
+  const rows = new Map<string, VideoRow>();
+  for (const row of [...pressing, ...lessons]) {
+    if (!rows.has(row.lesson.id)) rows.set(row.lesson.id, row);
+  }
+  return [...rows.values()].filter((row) => passesFilter(row, filter) && matches(row.lesson.title));
 }
 
 /** The unfinished lesson that was played last. */

@@ -92,3 +92,30 @@ export function progressAfterBookmark(
   if (before.savedChangedAt !== null && bookmark.at < before.savedChangedAt) return before;
   return { ...before, saved: bookmark.saved, savedChangedAt: bookmark.at };
 }
+
+/** A learner's records as they will stand once the server has taken these actions. */
+export function progressAfterActions(
+  records: LessonProgress[],
+  actions: ActionOf<'watch' | 'bookmark'>[],
+  { learner, lessons }: { learner: Subject['learner']; lessons: Video[] },
+): LessonProgress[] {
+  const lessonsById = new Map(lessons.map((lesson) => [lesson.id, lesson]));
+  const byLesson = new Map(records.map((record) => [record.lessonId, record]));
+  for (const action of actions) {
+    const lesson = lessonsById.get(action.lessonId);
+    if (!lesson) continue;
+    const after = progressAfterAction(byLesson.get(lesson.id) ?? null, action, { learner, lesson });
+    if (after) byLesson.set(lesson.id, after);
+  }
+  return [...byLesson.values()];
+}
+
+export function progressAfterAction(
+  progress: LessonProgress | null,
+  action: ActionOf<'watch' | 'bookmark'>,
+  subject: Subject,
+): LessonProgress | null {
+  return action.kind === 'watch'
+    ? progressAfterWatch(progress, action, subject)
+    : progressAfterBookmark(progress, action, subject);
+}
