@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState, Header, Loaded, Screen, Scroll } from '@/components/ui';
+import type { Loadable } from '@/hooks/loadable';
+
+type Props = { title: string; from: Loadable<unknown>; gone: string };
+
+/** Stands in for a screen whose subject is still loading, failed to load, or is gone. */
+export function MissingScreen({ title, from, gone }: Props): ReactElement {
+  return (
+    <Screen header={<Header title={title} />}>
+      <Loaded from={from}>
+        {() => (
+          <Scroll onRefresh={from.refetch}>
+            <EmptyState illustration="video" title={gone} />
+          </Scroll>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
