@@ -1,5 +1,22 @@
 import { Stack } from '@/app/navigation/stack';
 
-export type LessonEditorRoutes = { LessonLibrary: undefined };
+import { AssignLessonScreen } from './AssignLessonScreen';
+import { LessonEditorScreen } from './LessonEditorScreen';
+import { LessonLibraryScreen } from './LessonLibraryScreen';
+import { LessonOverviewScreen } from './LessonOverviewScreen';
 
-export const lessonEditorScreens = <Stack.Group>{null}</Stack.Group>;
+export type LessonEditorRoutes = {
+  LessonLibrary: undefined;
+  LessonOverview: { lessonId: string };
+  LessonEditor: { lessonId?: string };
+  AssignLesson: { lessonId: string; videoAssignmentId?: string };
+};
+
+export const lessonEditorScreens = (
+  <Stack.Group>
+    <Stack.Screen name="LessonLibrary" component={LessonLibraryScreen} />
+    <Stack.Screen name="LessonOverview" component={LessonOverviewScreen} />
+    <Stack.Screen name="LessonEditor" component={LessonEditorScreen} />
+    <Stack.Screen name="AssignLesson" component={AssignLessonScreen} />
+  </Stack.Group>
+);

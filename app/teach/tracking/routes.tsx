@@ -1,8 +1,16 @@
 import { Stack } from '@/app/navigation/stack';
 
+import { AssignmentBoardScreen } from './AssignmentBoardScreen';
+import { VideoHistoryScreen } from './VideoHistoryScreen';
+
 export type TrackingRoutes = {
   AssignmentBoard: { videoAssignmentId: string };
   VideoHistory: { learnerId: string };
 };
 
-export const trackingScreens = <Stack.Group>{null}</Stack.Group>;
+export const trackingScreens = (
+  <Stack.Group>
+    <Stack.Screen name="AssignmentBoard" component={AssignmentBoardScreen} />
+    <Stack.Screen name="VideoHistory" component={VideoHistoryScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProgressRing } from '@/components/ui';
+
+import type { Completion } from './queries';
+
+type Props = { completion: Completion | undefined; size?: 'small' | 'medium' };
+
+export function CompletionRing({ completion, size }: Props): ReactElement {
+  const { t } = useTranslation();
+  if (!completion) return <ProgressRing size={size} fraction={0} label="–" />;
+  const { watched, total } = completion;
+  return (
+    <View accessible aria-label={t('tracking.completion', completion)}>
+      <ProgressRing
+        size={size}
+        tone="right"
+        fraction={total > 0 ? watched / total : 0}
+        label={`${watched}/${total}`}
+      />
+    </View>
+  );
+}
