@@ -57,12 +57,17 @@ export function AccountDeletionProvider({ children }: { children: ReactNode }): 
 /** Waits for the sign-out, not the reply: Firebase also signs a deleted account out by itself. */
 function useEraseFromPhone(): void {
   const { firebase, mediaCache, push, reportError } = useServices();
-  const { storage } = useSession();
+  const { storage, chatOutbox } = useSession();
   const phoneStorage = usePhoneStorage();
 
   const eraseIfRequested = useEffectEvent(() => {
     if (storage.read(DELETION_REQUESTED) !== true) return;
-    const steps = [storage.clear(), mediaCache.clear(), silencePhone(push, phoneStorage)];
+    const steps = [
+      chatOutbox.clear(),
+      storage.clear(),
+      mediaCache.clear(),
+      silencePhone(push, phoneStorage),
+    ];
     Promise.all(steps).catch(reportError);
   });
 

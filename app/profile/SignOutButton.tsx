@@ -14,7 +14,7 @@ import { DELETION_REQUESTED } from './AccountDeletion';
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const { firebase, mediaCache, reportError } = useServices();
-  const { outbox, storage } = useSession();
+  const { outbox, chatOutbox, storage } = useSession();
   const releasePush = useReleasePush();
 
   const leave = useTask(async () => {
@@ -29,7 +29,8 @@ export function SignOutButton(): ReactElement {
   });
 
   async function ask(): Promise<void> {
-    const hasUnsentWork = outbox.state.getState().entries.length > 0;
+    const hasUnsentWork =
+      outbox.state.getState().entries.length > 0 || chatOutbox.state.getState().unsent.length > 0;
     const confirmed = await askToConfirm({
       title: t('profile.signOut.question'),
       body: t(hasUnsentWork ? 'profile.signOut.unsent' : 'profile.signOut.hint'),

@@ -1,6 +1,8 @@
 import type { Files } from '@/services/types';
 
-import { previewMediaCache } from './mediaCache';
+function heldFiles(): Promise<Cache> {
+  return caches.open('held');
+}
 
 export const previewFiles: Files = {
   async readBytes(uri) {
@@ -23,14 +25,18 @@ export const previewFiles: Files = {
   },
 
   async hold(uri, id) {
-    await previewMediaCache.keep(id, uri);
+    const held = await heldFiles();
+    await held.put(id, await fetch(uri));
   },
 
   async heldUri(id) {
-    const uri = await previewMediaCache.find(id);
-    if (!uri) throw new Error(`No file is held as ${id}`);
-    return uri;
+    const file = await caches.match(id);
+    if (!file) throw new Error(`No file is held as ${id}`);
+    return URL.createObjectURL(await file.blob());
   },
 
-  drop: previewMediaCache.forget,
+  async drop(id) {
+    const held = await heldFiles();
+    await held.delete(id);
+  },
 };
