@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Text } from '@/components/ui';
-import { RADIUS, SPACE, tint } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 export const BUBBLE_PICTURE = { width: 220, height: 165 } as const;
@@ -16,12 +16,16 @@ export function Bubble({ own, body, footnote, picture }: Props): ReactElement {
     <Column gap="xs" style={[styles.bubble, own ? styles.own : styles.theirs]}>
       {picture}
       {body !== '' && (
-        <Text selectable aria-label={own ? `${t('chat.you')}: ${body}` : undefined}>
+        <Text
+          selectable
+          tone={own ? 'onAccent' : 'text'}
+          aria-label={own ? `${t('chat.you')}: ${body}` : undefined}
+        >
           {body}
         </Text>
       )}
       {footnote !== '' && (
-        <Text variant="caption" tone="muted" style={styles.footnote}>
+        <Text variant="caption" tone={own ? 'onAccent' : 'muted'} style={styles.footnote}>
           {footnote}
         </Text>
       )}
@@ -40,8 +44,8 @@ const useStyles = themedStyles((theme) => ({
   own: {
     alignSelf: 'flex-end',
     borderBottomRightRadius: SPACE.xs,
-    borderColor: tint(theme.accent),
-    backgroundColor: tint(theme.accent),
+    borderColor: theme.accent,
+    backgroundColor: theme.accent,
   },
   theirs: {
     alignSelf: 'flex-start',

@@ -26,8 +26,13 @@ export function NewChatScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const matches = searchFor(typed);
   return (
-    <Screen header={<Header title={t('chat.newChat')} />}>
-      <ClassSwitcher />
+    <Screen
+      header={
+        <Header title={t('chat.newChat')}>
+          <ClassSwitcher />
+        </Header>
+      }
+    >
       <SearchField label={t('chat.searchLearners')} value={typed} onChange={setTyped} />
       <Loaded from={useClassLearners()}>
         {(learners) => (
