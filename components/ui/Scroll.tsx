@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -11,14 +11,15 @@ type Props = { children: ReactNode; onRefresh?: () => Promise<unknown> };
 export function Scroll({ children, onRefresh }: Props): ReactElement {
   const pull = usePullToRefresh(onRefresh);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      refreshControl={onRefresh && <RefreshControl {...pull} />}
-      style={scrolling.area}
-      contentContainerStyle={[scrolling.content, styles.content]}
-    >
-      {children}
-    </ScrollView>
+    <View style={scrolling.area}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl {...pull} />}
+        contentContainerStyle={[scrolling.content, styles.content]}
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 
