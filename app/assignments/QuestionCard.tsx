@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { AnswerOption } from '@/components/AnswerOption';
+import { NO_SPELLING_HELP } from '@/components/noSpellingHelp';
 import { Card, Column, Field, Input, Text } from '@/components/ui';
 import type { Prompt } from '@/domain/documents/study';
 import { LIMITS } from '@/domain/limits';
@@ -65,12 +66,7 @@ function TypedAnswer({ answer, disabled, onAnswer }: AnswerProps): ReactElement 
         onChangeText={onAnswer}
         readOnly={disabled}
         maxLength={LIMITS.sentenceCharacters}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        // Android's usual keyboard suggests spellings even with autocorrect off.
-        keyboardType={Platform.select({ android: 'visible-password' })}
+        {...NO_SPELLING_HELP}
       />
     </Field>
   );

@@ -1,20 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { NO_SPELLING_HELP } from '@/components/noSpellingHelp';
 import { Field, Input } from '@/components/ui';
 import { TYPE } from '@/constants/theme';
 import { LIMITS } from '@/domain/limits';
-
-const NO_SPELLING_HELP: TextInputProps = {
-  autoCorrect: false,
-  spellCheck: false,
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  importantForAutofill: 'no',
-  // Android's keyboards keep their suggestion strip for any other type.
-  keyboardType: Platform.OS === 'android' ? 'visible-password' : 'default',
-};
 
 type Props = { value: string; tooLong: boolean; onChange: (text: string) => void };
 
