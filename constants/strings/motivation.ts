@@ -23,7 +23,7 @@ const en = {
   played: 'Played',
   notPlayed: 'Not played',
   undelivered: 'Nobody has it yet',
-  undeliveredHint: 'Sending can take a few minutes. Pull down to look again.',
+  undeliveredHint: 'Sending can take up to 15 minutes. Pull down to look again.',
   delete: {
     title: 'Delete this message?',
     body: 'It will not be sent, and its recording is deleted.',
@@ -59,7 +59,7 @@ const tr: typeof en = {
   played: 'Dinledi',
   notPlayed: 'Dinlemedi',
   undelivered: 'Henüz kimseye ulaşmadı',
-  undeliveredHint: 'Gönderim birkaç dakika sürebilir. Yenilemek için aşağı çek.',
+  undeliveredHint: 'Gönderim 15 dakikayı bulabilir. Yenilemek için aşağı çek.',
   delete: {
     title: 'Bu mesaj silinsin mi?',
     body: 'Mesaj gönderilmez ve ses kaydı silinir.',
