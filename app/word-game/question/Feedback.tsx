@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row } from '@/components/ui';
 import type { Grade } from '@/domain/word-game/gradeAnswer';
 import type { RoundQuestion } from '@/domain/word-game/round';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { HearButton } from '../speech/HearButton';
 import type { Speech } from '../speech/useSpeech';
-import { useAnnouncement } from '../useAnnouncement';
 import { useIsShortScreen } from './useIsShortScreen';
 
 type Props = { question: RoundQuestion; grade: Grade; speech: Speech; onNext: () => void };

@@ -5,9 +5,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { Column, Icon, Illustration, Text } from '@/components/ui';
 import { DURATION } from '@/constants/motion';
 import { RADIUS, SPACE, tint } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
-
-import { useAnnouncement } from '../useAnnouncement';
 
 export function FriendCard({ word }: { word: string }): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AnswerOption, type OptionMark } from '@/components/AnswerOption';
 import { Column } from '@/components/ui';
 import type { RoundQuestion } from '@/domain/word-game/round';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { useAnnouncement } from '../useAnnouncement';
 import { AudienceBar } from './AudienceBar';
 import { useIsShortScreen } from './useIsShortScreen';
 

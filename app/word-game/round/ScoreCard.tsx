@@ -5,9 +5,8 @@ import { StyleSheet } from 'react-native';
 import { CoinReward } from '@/components/Coins';
 import { Badge, Card, Column, Illustration, ProgressRing, Row, Text } from '@/components/ui';
 import { pendingCoins, type Round, summariseRound } from '@/domain/word-game/round';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWaitingActions } from '@/hooks/useOutbox';
-
-import { useAnnouncement } from '../useAnnouncement';
 
 const GOOD_SHARE = 0.6;
 
