@@ -5,16 +5,16 @@ import { useUser } from '@/contexts/session';
 import type { Sentence } from '@/domain/documents/wordGame';
 import { availableSentences } from '@/domain/word-game/selectSentences';
 import { derived, type Loadable } from '@/hooks/loadable';
-import { useMirror } from '@/hooks/useMirror';
+import { type MirrorOptions, useMirror } from '@/hooks/useMirror';
 
-export function useClassSentences(): Loadable<Sentence[]> {
-  return useMirror('sentences', { classId: useClass().id });
+export function useClassSentences(options?: MirrorOptions): Loadable<Sentence[]> {
+  return useMirror('sentences', { classId: useClass().id }, options);
 }
 
 /** Those on the pages that the learner has reached. */
-export function useAvailableSentences(): Loadable<Sentence[]> {
+export function useAvailableSentences(options?: MirrorOptions): Loadable<Sentence[]> {
   const { currentPage } = useUser();
-  const sentences = useClassSentences();
+  const sentences = useClassSentences(options);
   const available = useMemo(
     () => sentences.data && availableSentences(sentences.data, currentPage),
     [sentences.data, currentPage],

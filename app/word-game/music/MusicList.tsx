@@ -11,11 +11,13 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { MusicChoice } from './MusicChoice';
 import type { GameMusic } from './useMusic';
+import { useTracks } from './useTracks';
 
 export function MusicList({ music }: { music: GameMusic }): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { tracks, chosen, status, choose } = music;
+  const tracks = useTracks();
+  const { chosen, status, choose } = music;
   return (
     <>
       <Column role="radiogroup" gap="sm">
@@ -33,8 +35,8 @@ export function MusicList({ music }: { music: GameMusic }): ReactElement {
                 icon="musical-note"
                 title={track.title}
                 duration={formatDuration(track.durationSec)}
-                chosen={track === chosen}
-                status={track === chosen ? status : 'off'}
+                chosen={track.id === chosen?.id}
+                status={track.id === chosen?.id ? status : 'off'}
                 onPress={() => choose(track)}
               />
             ))

@@ -5,12 +5,11 @@ import { useStore } from 'zustand';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import type { MusicTrack } from '@/domain/documents/wordGame';
-import type { Loadable } from '@/hooks/loadable';
 import { useInView } from '@/hooks/useInView';
-import { useMirror } from '@/hooks/useMirror';
 import { useStored } from '@/hooks/useStored';
 
 import { MusicPlayer, type MusicStatus } from './musicPlayer';
+import { useTracks } from './useTracks';
 
 const DIPPED_SHARE = 0.2;
 
@@ -18,7 +17,6 @@ const choiceSchema = z.object({ trackId: z.string().nullable(), volume: z.number
 const FIRST_CHOICE = { trackId: null, volume: 0.5 };
 
 export type GameMusic = {
-  tracks: Loadable<MusicTrack[]>;
   /** Null is music off. */
   chosen: MusicTrack | null;
   status: MusicStatus;
@@ -35,7 +33,7 @@ export function useMusic(dipped: boolean): GameMusic {
   const { reportError } = useServices();
   const { media } = useSession();
   const inView = useInView();
-  const tracks = useMirror('musicTracks', {});
+  const tracks = useTracks({ checkOnMount: false });
   const [{ trackId, volume }, remember] = useStored('wordGame/music', choiceSchema, FIRST_CHOICE);
   const [player] = useState(() => new MusicPlayer(media, reportError));
   const status = useStore(player.status);
@@ -60,7 +58,6 @@ export function useMusic(dipped: boolean): GameMusic {
   }
 
   return {
-    tracks,
     chosen,
     status,
     volume,

@@ -7,14 +7,13 @@ import { isEnoughForRound } from '@/domain/word-game/selectSentences';
 
 import { NothingToReview } from '../review/NothingToReview';
 import { useWordsToReview } from '../review/useWordsToReview';
-import { useAvailableSentences } from '../useSentences';
+import { useAvailableSentences, useClassSentences } from '../useSentences';
 import type { Game } from './game';
 
 /** Starts a round as soon as the phone has enough sentences, and until then says why not. */
 export function GameStart({ game }: { game: Game }): ReactElement {
-  const { t } = useTranslation();
   const { currentPage } = useUser();
-  const sentences = useAvailableSentences();
+  const sentences = useAvailableSentences({ checkOnMount: false });
 
   useLayoutEffect(() => {
     if (sentences.data) game.startRound(sentences.data, currentPage);
@@ -22,18 +21,23 @@ export function GameStart({ game }: { game: Game }): ReactElement {
 
   return (
     <Loaded from={sentences}>
-      {(available) =>
-        !isEnoughForRound(available) && (
-          <Scroll onRefresh={sentences.refetch}>
-            <EmptyState
-              illustration="book"
-              title={t('wordGame.noQuestions')}
-              hint={t('wordGame.noQuestionsHint', { page: currentPage })}
-            />
-          </Scroll>
-        )
-      }
+      {(available) => !isEnoughForRound(available) && <NoQuestions page={currentPage} />}
     </Loaded>
+  );
+}
+
+/** Asks for new sentences as it appears. */
+function NoQuestions({ page }: { page: number }): ReactElement {
+  const { t } = useTranslation();
+  const { refetch } = useClassSentences();
+  return (
+    <Scroll onRefresh={refetch}>
+      <EmptyState
+        illustration="book"
+        title={t('wordGame.noQuestions')}
+        hint={t('wordGame.noQuestionsHint', { page })}
+      />
+    </Scroll>
   );
 }
 
