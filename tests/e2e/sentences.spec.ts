@@ -1,0 +1,28 @@
+import { aClass, readWhere } from '../support';
+import { expect, test } from '../support/browser';
+
+test('a CSV file longer than one batch is imported whole', async ({ openApp }) => {
+  const { id: classId, teacher } = await aClass();
+  const rows = Array.from(
+    { length: 401 },
+    (_, index) => `${index + 1};Turn on the ___.;light;tea;rain;cat;Işığı aç.`,
+  );
+  const page = await openApp(teacher);
+  await page.getByRole('tab', { name: 'Teach' }).click();
+  await page.getByRole('button', { name: 'Sentences' }).click();
+  await page.getByRole('button', { name: 'Import' }).click();
+
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a CSV or .xlsx file' }).click();
+  const chooser = await choosing;
+  await chooser.setFiles({
+    name: 'book.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(rows.join('\r\n')),
+  });
+  await page.getByRole('button', { name: 'Import 401 sentences' }).click();
+
+  await expect(page.getByText('401 sentences · Evening A1')).toBeVisible();
+  const saved = await readWhere('sentences', 'classId', classId);
+  expect(saved.map(({ meaningTr }) => meaningTr)).toEqual(Array(401).fill('Işığı aç.'));
+});
