@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod/v3';
 
 import { Picture } from '@/components/Picture';
@@ -24,6 +24,7 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
     onDone: (file) => file && setPicture(file),
   });
 
+  const oneLine = { maxHeight: SIZE.tap * useWindowDimensions().fontScale };
   const body = typed.trim();
   const excess = body.length - LIMITS.messageCharacters;
 
@@ -61,8 +62,7 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
           value={typed}
           onChangeText={setTyped}
           invalid={excess > 0}
-          numberOfLines={typed === '' ? 1 : undefined}
-          style={styles.input}
+          style={[styles.input, typed === '' && oneLine]}
         />
         <IconButton
           icon="arrow-up"
