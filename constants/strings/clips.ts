@@ -2,7 +2,7 @@ const en = {
   level: 'Level {{level}}',
   place: '{{level}} · {{number}} of {{total}}',
   doneToday: '{{done}} of {{total}} done today',
-  rewardRule: 'Score {{pass}}% or more to earn +{{coins}} coins, once a day for each clip.',
+  rewardRule: '{{pass}}% or more earns +{{coins}} coins, once a day per clip.',
   empty: 'No clips for your level yet',
   emptyHint: 'They appear here as soon as your teacher adds them.',
   gone: 'This clip is no longer here',
