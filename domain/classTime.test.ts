@@ -1,4 +1,4 @@
-import { addDays, classDay, classInstant, daysBetween, isTimeZone, mondayOf } from './classTime';
+import { addDays, classDay, classInstant, daysBetween, mondayOf } from './classTime';
 
 test('the class day turns at midnight in the class time zone', () => {
   expect(classDay(Date.parse('2027-01-07T20:59:59Z'), 'Europe/Istanbul')).toBe('2027-01-07');
@@ -27,8 +27,4 @@ test.each([
   ['Europe/Berlin', '2027-03-28', '2027-03-28T16:00:00Z'],
 ])('18:00 in %s on %s is %s', (timeZone, day, expected) => {
   expect(classInstant(day, 18, timeZone)).toBe(Date.parse(expected));
-});
-
-test('a made-up place is not a time zone', () => {
-  expect(isTimeZone('Europe/Atlantis')).toBe(false);
 });

@@ -22,15 +22,6 @@ function clockFor(timeZone: string): Intl.DateTimeFormat {
   return dateFormat('en-GB', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
 }
 
-export function isTimeZone(text: string): boolean {
-  try {
-    clockFor(text);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /** Reads `format`, because `formatToParts` is unreliable on iOS. */
 export function classDay(at: Instant, timeZone: string): Day {
   const [date, month, year] = clockFor(timeZone).format(at).match(/\d+/g) ?? [];
