@@ -10,6 +10,8 @@ import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 import { ScoreRow } from './ScoreRow';
 import { type Period, useOwnPlace, useScores } from './useLeaderboard';
 
+const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 60 };
+
 /** The class in order, with the learner's own row pinned below while it is out of view. */
 export function Ranking({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +43,7 @@ export function Ranking({ period }: { period: Period }): ReactElement {
             }
             onRefresh={refresh}
             onEndReached={scores.loadMore}
+            viewabilityConfig={MOSTLY_IN_VIEW}
             onViewableItemsChanged={({ viewableItems }) =>
               setIndexesInView(viewableItems.map(({ index }) => index))
             }

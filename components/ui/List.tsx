@@ -11,7 +11,7 @@ import { scrolling } from './scrolling';
 
 type Props<Item> = Pick<
   FlashListProps<Item>,
-  'getItemType' | 'onEndReached' | 'onViewableItemsChanged'
+  'getItemType' | 'onEndReached' | 'onViewableItemsChanged' | 'viewabilityConfig'
 > & {
   items: readonly Item[];
   /** Rows are recycled, so one keeps no state of its own. */
