@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { DueBadge } from '@/components/DueBadge';
 import { Column, Illustration, ListRow, Loaded, SectionTitle } from '@/components/ui';
+import type { StudyAssignment } from '@/domain/documents/study';
+import type { AssignedLesson } from '@/domain/videos/tracking';
 
-import { type DueWork, useDueWork, useFinishedCount } from './useDueWork';
+import { useCompletion } from '../teach/tracking/queries';
+import { useDueWork, useSubmittedCount } from './useDueWork';
 
 export function DueWorkList(): ReactElement {
   const { t } = useTranslation();
@@ -15,34 +18,47 @@ export function DueWorkList(): ReactElement {
       <Loaded compact from={useDueWork()}>
         {(due) => {
           if (due.length === 0) return <NothingDue />;
-          return due.map((work) => <DueRow key={work.id} work={work} />);
+          return due.map((work) =>
+            work.lesson ? (
+              <VideoRow key={work.assignment.id} {...work} />
+            ) : (
+              <StudyRow key={work.assignment.id} assignment={work.assignment} />
+            ),
+          );
         }}
       </Loaded>
     </Column>
   );
 }
 
-function DueRow({ work }: { work: DueWork }): ReactElement {
+function StudyRow({ assignment }: { assignment: StudyAssignment }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useFinishedCount(work);
-  const kind = t(`home.due.${work.kind}`);
-
-  function open(): void {
-    if (work.kind === 'study') navigation.navigate('AssignmentResults', { assignmentId: work.id });
-    else navigation.navigate('AssignmentBoard', { videoAssignmentId: work.id });
-  }
-
+  const count = useSubmittedCount(assignment);
   return (
     <ListRow
-      title={work.title}
-      subtitle={
-        count === undefined ? kind : `${kind} · ${t(`home.due.done.${work.kind}`, { count })}`
-      }
-      leading={<Illustration name={work.kind === 'study' ? 'assignment' : 'video'} />}
-      onPress={open}
+      title={assignment.title}
+      subtitle={count === undefined ? t('home.due.study') : t('home.due.submitted', { count })}
+      leading={<Illustration name="assignment" />}
+      onPress={() => navigation.navigate('AssignmentResults', { assignmentId: assignment.id })}
     >
-      <DueBadge dueOn={work.dueOn} />
+      <DueBadge dueOn={assignment.dueOn} />
+    </ListRow>
+  );
+}
+
+function VideoRow({ assignment, lesson }: AssignedLesson): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const completion = useCompletion(lesson);
+  return (
+    <ListRow
+      title={lesson.title}
+      subtitle={completion ? t('tracking.completion', completion) : t('home.due.video')}
+      leading={<Illustration name="video" />}
+      onPress={() => navigation.navigate('AssignmentBoard', { videoAssignmentId: assignment.id })}
+    >
+      <DueBadge dueOn={assignment.dueOn} />
     </ListRow>
   );
 }

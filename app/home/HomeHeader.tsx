@@ -1,15 +1,16 @@
-import { focusManager } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useSyncExternalStore } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useUser } from '@/contexts/session';
+import type { Instant } from '@/domain/fields';
+import { useClock } from '@/hooks/useClock';
 
 /** By the phone's clock, not class time: a greeting belongs to where the person is. */
-function partOfDay(): 'morning' | 'afternoon' | 'evening' {
-  const hour = new Date().getHours();
+function partOfDay(now: Instant): 'morning' | 'afternoon' | 'evening' {
+  const hour = new Date(now).getHours();
   if (hour < 5 || hour >= 18) return 'evening';
   return hour < 12 ? 'morning' : 'afternoon';
 }
@@ -17,7 +18,7 @@ function partOfDay(): 'morning' | 'afternoon' | 'evening' {
 export function HomeHeader({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [firstName] = useUser().displayName.split(/\s/);
-  const greeting = useSyncExternalStore(focusManager.subscribe, partOfDay);
+  const greeting = useClock(partOfDay);
   return (
     <Row style={styles.header}>
       <Column gap="none" fill>
