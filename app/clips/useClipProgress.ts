@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useClasses } from '@/contexts/classes';
 import { useUser } from '@/contexts/session';
@@ -11,12 +11,14 @@ import { useMirror } from '@/hooks/useMirror';
 /** Lays the attempts that still wait in the outbox over those that the server has graded. */
 export function useClipProgress<Item extends Clip, Attempt extends PracticeAction>(
   items: Loadable<Item[]>,
-  waiting: Attempt[],
+  inOutbox: Attempt[],
   accuracyOf: (item: Item, attempt: Attempt) => number,
 ): Loadable<ClipProgress<Item>[]> {
   const { id, classId } = useUser();
   const { today, timeZone } = useClasses();
   const results = useMirror('practiceResults', { userId: id });
+  // A new attempt's own result is drawn first; the tile and the list grade it afterwards.
+  const waiting = useDeferredValue(inOutbox);
 
   const progress = useMemo(() => {
     const clips = items.data;
