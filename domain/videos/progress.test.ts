@@ -41,6 +41,12 @@ test('parts from two phones add up in either order', () => {
   expect([after(first, second).watched, after(second, first).watched]).toEqual([true, true]);
 });
 
+test('two phones complete a lesson when the later part was played, whichever arrives last', () => {
+  const progress = after(watch(lesson, 50, 90, 2000), watch(lesson, 0, 60, 1000));
+
+  expect(progress.completedAt).toBe(2000);
+});
+
 test('watching again does not move the moment of completion', () => {
   const progress = after(watch(lesson, 0, 90, 1000), watch(lesson, 0, 10, 2000));
 

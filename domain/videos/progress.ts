@@ -70,16 +70,17 @@ export function progressAfterWatch(
 
   const before = progressInCurrentVideo(progress ?? newProgress(subject), subject.lesson);
   const ranges = mergeRanges([...before.ranges, ...watch.ranges], durationSec);
-  const isLatest = before.lastWatchedAt === null || watch.at >= before.lastWatchedAt;
+  const lastWatchedAt = Math.max(watch.at, before.lastWatchedAt ?? watch.at);
+  const isLatest = watch.at === lastWatchedAt;
   const completes = !before.watched && secondsStillNeeded(ranges, durationSec) === 0;
   return {
     ...before,
     ranges,
     watchedSec: Math.floor(playedSeconds(ranges)),
     positionSec: isLatest ? Math.min(watch.positionSec, durationSec) : before.positionSec,
-    lastWatchedAt: isLatest ? watch.at : before.lastWatchedAt,
+    lastWatchedAt,
     watched: before.watched || completes,
-    completedAt: completes ? watch.at : before.completedAt,
+    completedAt: completes ? lastWatchedAt : before.completedAt,
   };
 }
 
