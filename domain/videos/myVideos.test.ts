@@ -1,7 +1,7 @@
 import { lessonWith, progressWith, videoAssignmentWith } from '@/tests/fixtures/documents';
 import { inIstanbul, MONDAY, SUNDAY, TIME_ZONE } from '@/tests/fixtures/time';
 
-import { keepWatching, myVideos, passesFilter } from './myVideos';
+import { findVideos, keepWatching, myVideos } from './myVideos';
 
 const idsOf = (rows) => rows.map(({ lesson }) => lesson.id);
 const ranges = [{ from: 0, to: 40 }];
@@ -94,14 +94,26 @@ test.each([
   ['unwatched', 'bcd'],
   ['saved', 'b'],
 ])('the filter %s keeps lessons %s', (filter, kept) => {
-  const { lessons } = sections({
+  const videos = sections({
     progress: [
       { lessonId: 'a', completedAt: 1 },
       { lessonId: 'b', saved: true },
     ],
   });
 
-  expect(idsOf(lessons.filter((row) => passesFilter(row, filter)))).toEqual([...kept]);
+  expect(idsOf(findVideos(videos, filter, ''))).toEqual([...kept]);
+});
+
+test('a filtered list starts with the unfinished assignment, and has it once', () => {
+  const videos = sections({ assignments: [{ lessonId: 'c' }] });
+
+  expect(idsOf(findVideos(videos, 'unwatched', ''))).toEqual([...'cabd']);
+});
+
+test('a search finds a title typed on a Turkish keyboard', () => {
+  const videos = sections({ lessons: [{ id: 'a', title: 'In the city' }, { id: 'b' }] });
+
+  expect(idsOf(findVideos(videos, 'all', 'CİTY'))).toEqual(['a']);
 });
 
 test('the lesson to keep watching is the unfinished one played last', () => {

@@ -103,7 +103,7 @@ export function myVideos(course: Course, calendar: Calendar): MyVideos {
   };
 }
 
-export function passesFilter({ watched, saved }: VideoRow, filter: VideoFilter): boolean {
+function passesFilter({ watched, saved }: VideoRow, filter: VideoFilter): boolean {
   if (filter === 'unwatched') return !watched;
   return filter === 'all' || saved;
 }

@@ -32,14 +32,19 @@ export function LessonForm({ lesson }: { lesson: Lesson | undefined }): ReactEle
     { video, thumbnail, ...texts }: LessonValues,
     pathFor: PathFor,
   ): Promise<void> {
-    await database.save('lessons', {
+    const content = {
       ...texts,
-      id,
-      classId: schoolClass.id,
       videoUrl: await pathFor(video.source, 'video'),
       thumbUrl: thumbnail && (await pathFor(thumbnail, 'image')),
       durationSec: video.durationSec,
-      publishedAt: lesson?.publishedAt ?? Date.now(),
+    };
+    if (!isNew) return database.update('lessons', id, content);
+    const classId = schoolClass.id;
+    return database.save('lessons', {
+      ...content,
+      id,
+      classId,
+      publishedAt: Date.now(),
       deleted: false,
     });
   }

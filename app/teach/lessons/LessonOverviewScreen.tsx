@@ -94,6 +94,7 @@ function DeleteLesson({ lesson }: { lesson: Lesson }): ReactElement {
 
   return (
     <DeleteButton
+      label={t('lessonEditor.deleteLesson')}
       question={t('lessonEditor.delete', { returnObjects: true })}
       remove={remove}
       changes={['lessons', 'videoAssignments']}

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ type Props = { lesson: Lesson; assignment: VideoAssignment | undefined };
 
 export function ScheduleForm({ lesson, assignment }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { database } = useSession();
   const { today } = useClasses();
   const [id] = useState(() => assignment?.id ?? newId());
@@ -42,6 +44,11 @@ export function ScheduleForm({ lesson, assignment }: Props): ReactElement {
   function chooseFriday(isFriday: boolean): void {
     setHasChosenFriday(true);
     friday.onChange(isFriday);
+  }
+
+  function leaveWithItsBoard(): void {
+    leave();
+    navigation.dispatch(StackActions.pop());
   }
 
   function store(schedule: Schedule): Promise<void> {
@@ -101,7 +108,7 @@ export function ScheduleForm({ lesson, assignment }: Props): ReactElement {
           value={friday.value}
           onChange={chooseFriday}
         />
-        {assignment && <WithdrawButton assignmentId={id} onWithdrawn={leave} />}
+        {assignment && <WithdrawButton assignmentId={id} onWithdrawn={leaveWithItsBoard} />}
       </Scroll>
     </Screen>
   );

@@ -66,7 +66,7 @@ function Assignments({ assigned }: { assigned: AssignedLesson[] }): ReactElement
   };
   const actions = (
     <Row>
-      <Button fill icon="add" {...assign} />
+      <Button fill {...assign} />
       <Button
         fill
         variant="secondary"

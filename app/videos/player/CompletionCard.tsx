@@ -27,6 +27,7 @@ export function CompletionCard({
   const percent = Math.max(row.percent, playedPercent(played, lesson.durationSec));
   const time = formatDuration(secondsStillNeeded(played, lesson.durationSec));
   const skipped = watched ? null : firstSkippedPart(played);
+  const isAtSkippedPart = skipped !== null && Math.abs(positionSec - skipped.from) < 1;
 
   function playFrom(seconds: number): void {
     player.seekTo(seconds);
@@ -51,7 +52,7 @@ export function CompletionCard({
         </Column>
         <CoinReward coins={COINS_FOR_LESSON} />
       </Row>
-      {skipped && positionSec >= skipped.to && (
+      {skipped && !isAtSkippedPart && (
         <Button
           variant="secondary"
           icon="play-skip-back"

@@ -30,6 +30,11 @@ export function Stage({ player }: { player: LessonPlayer }): ReactElement {
     });
   }, [fullscreen, player, showError]);
 
+  useEffect(() => {
+    // Fullscreen would hide the retry button.
+    if (fullscreen && phase === 'failed') view.current?.exitFullscreen().catch(showError);
+  }, [fullscreen, phase, showError]);
+
   return (
     <View style={styles.edgeToEdge}>
       <View style={styles.stage}>

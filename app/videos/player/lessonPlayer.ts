@@ -79,11 +79,8 @@ export class LessonPlayer {
   }
 
   pause(): void {
-    if (!this.state.getState().playing) return;
-    this.state.setState({ playing: false });
-    if (this.loadedVideo) this.followTick(this.loadedVideo.currentTime, false);
+    this.followStop();
     this.state.getState().video?.pause();
-    this.log.saveAndSend();
   }
 
   toggle(): void {
@@ -158,7 +155,15 @@ export class LessonPlayer {
   /** The system's controls and phone calls start and stop the video too. A stall is not a pause. */
   private followPlaying(isPlaying: boolean): void {
     if (isPlaying) this.state.setState({ playing: true });
-    else if (this.state.getState().phase === 'ready') this.pause();
+    else if (this.state.getState().phase === 'ready') this.followStop();
+  }
+
+  /** It leaves the native player alone: iOS stops for a moment after a seek, and then plays on. */
+  private followStop(): void {
+    if (!this.state.getState().playing) return;
+    this.state.setState({ playing: false });
+    if (this.loadedVideo) this.followTick(this.loadedVideo.currentTime, false);
+    this.log.saveAndSend();
   }
 
   private followTick(positionSec: number, playing: boolean): void {
