@@ -1,12 +1,12 @@
 const en = {
   wordGame: 'Word game',
-  upToPage: 'Your book, up to page {{page}}',
+  upToPage: 'Up to page {{page}}',
   review: 'Review wrong words',
 };
 
 const tr: typeof en = {
   wordGame: 'Kelime oyunu',
-  upToPage: 'Kitabından, {{page}}. sayfaya kadar',
+  upToPage: '{{page}}. sayfaya kadar',
   review: 'Yanlışları tekrar et',
 };
 
