@@ -1,12 +1,12 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { AnswerOption } from '@/components/AnswerOption';
 import { NO_SPELLING_HELP } from '@/components/noSpellingHelp';
 import { Card, Column, Field, Input, Text } from '@/components/ui';
 import type { Prompt } from '@/domain/documents/study';
 import { LIMITS } from '@/domain/limits';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 type AnswerProps = {
   prompt: Prompt;
@@ -21,9 +21,7 @@ export function QuestionCard({
 }: AnswerProps & { position: string }): ReactElement {
   const { prompt, kind } = answering.prompt;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${position}. ${prompt}`);
-  }, [position, prompt]);
+  useAnnouncement(`${position}. ${prompt}`);
 
   return (
     <>

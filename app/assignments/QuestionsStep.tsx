@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button, Header, IconButton, Row, Screen, Scroll, Segments, Text } from '@/components/ui';
+import { Button, Header, IconButton, Notice, Row, Screen, Scroll, Segments } from '@/components/ui';
 import { SIZE, type Tone } from '@/constants/theme';
 import type { Prompt } from '@/domain/documents/study';
 import { countAnswered, isBlank } from '@/domain/study/draft';
@@ -92,9 +92,12 @@ export function QuestionsStep({ work }: { work: Work }): ReactElement {
           />
         )}
         {index === last && (
-          <Text variant="caption" tone="muted" centered>
-            {t(dueOn < dates.today ? 'assignments.submitLateHint' : 'assignments.submitHint')}
-          </Text>
+          <Notice
+            tone="muted"
+            icon="lock-closed-outline"
+            title={t('assignments.lastQuestion')}
+            body={t(dueOn < dates.today ? 'assignments.submitLateHint' : 'assignments.submitHint')}
+          />
         )}
         {answered > 0 && (
           <Button

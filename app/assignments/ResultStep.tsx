@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { CoinReward } from '@/components/Coins';
 import {
@@ -17,6 +16,7 @@ import {
 } from '@/components/ui';
 import { coinsForAssignment } from '@/domain/coins/rewards';
 import type { Submission } from '@/domain/documents/study';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useClipPlayer } from '@/hooks/useClipPlayer';
 
 import { AnswerAudio } from './AnswerAudio';
@@ -67,9 +67,7 @@ function Score({ submission }: { submission: Submission }): ReactElement {
     total: marks.length,
   });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${percent}. ${summary}`);
-  }, [percent, summary]);
+  useAnnouncement(`${percent}. ${summary}`);
 
   return (
     <Card>

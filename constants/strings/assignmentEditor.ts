@@ -39,6 +39,7 @@ const en = {
   done: 'Done',
   saveDraft: 'Save draft',
   publish: 'Publish',
+  finishQuestion: 'Finish question {{number}} first.',
   notSaved: 'Not saved yet. See what is marked.',
   confirmPublish: {
     title: 'Publish to the class?',
@@ -112,6 +113,7 @@ const tr: typeof en = {
   done: 'Tamam',
   saveDraft: 'Taslağı kaydet',
   publish: 'Yayımla',
+  finishQuestion: 'Önce {{number}}. soruyu tamamla.',
   notSaved: 'Henüz kaydedilmedi. İşaretli yerlere bak.',
   confirmPublish: {
     title: 'Sınıfa yayımlansın mı?',

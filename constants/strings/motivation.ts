@@ -54,7 +54,7 @@ const tr: typeof en = {
   schedule: 'Planla',
   scheduled: 'Planlandı',
   sent: 'Gönderildi',
-  playedBy: '{{played}} kişi dinledi',
+  playedBy: '{{played}} dinleyen',
   playedOf: 'Dinleyenler: {{played}} / {{total}}',
   played: 'Dinledi',
   notPlayed: 'Dinlemedi',

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChips, FormDay, FormText, SaveButton } from '@/components/form';
@@ -36,8 +37,14 @@ export function AssignmentForm({ saved }: { saved?: SavedAssignment }): ReactEle
   const [frozenQuestions] = useState(saved?.frozen ? saved.questions : null);
   const isDraft = !saved || saved.status === 'draft';
 
+  function pointToFault(errors: FieldErrors<AssignmentValues>): void {
+    const index = form.getValues('questions').findIndex((_, place) => errors.questions?.[place]);
+    if (index === -1) showToast(t('assignmentEditor.notSaved'), 'wrong');
+    else showToast(t('assignmentEditor.finishQuestion', { number: index + 1 }), 'wrong');
+  }
+
   function whenValid(proceed: (values: AssignmentValues) => void): void {
-    void form.handleSubmit(proceed, () => showToast(t('assignmentEditor.notSaved'), 'wrong'))();
+    void form.handleSubmit(proceed, pointToFault)();
   }
 
   function saveDraft(): void {
