@@ -67,6 +67,7 @@ const QUERIES = [
   ['teacher', 'questions', { classId, assignmentId: 'sample' }],
   ['teacher', 'motivationMessages', { teacherId, classId }, { sendOn: 'desc' }],
   ['teacher', 'motivationDeliveries', { teacherId, messageId: 'sample' }],
+  ['teacher', 'motivationDeliveries', { teacherId, messageId: 'sample', played: true }],
   ['teacher', 'threads', { teacherId }, { lastMessageAt: 'desc' }],
   ['teacher', 'threads', { teacherId }, { staffUnread: 'asc' }],
   ['teacher', 'leaderboard', { classId }, ALL_TIME],

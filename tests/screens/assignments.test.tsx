@@ -11,11 +11,7 @@ import {
   readWhere,
   save,
 } from '../support';
-import { passTime, renderApp } from '../support/phone';
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
+import { passTime, press, renderApp } from '../support/phone';
 
 async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -184,6 +180,21 @@ describe('a teacher', () => {
     await screen.findByText('Saved');
     const { prompts } = await read('studyAssignments', id);
     expect(await read('questions', prompts[0].id)).toEqual(questions[1]);
+  });
+
+  test('gets an empty question in the place of a removed one', async () => {
+    const schoolClass = await aClass();
+    await aStudyAssignment(schoolClass, { status: 'draft' });
+    await openLibraryAs(schoolClass.teacher);
+    await press(/^Unit 1 review/);
+
+    await press('Remove question 1');
+    await press('Remove');
+    await waitFor(() => expect(screen.queryByText(/a doctor/)).not.toBeOnTheScreen());
+    await press('Add a question');
+
+    expect(await screen.findByLabelText('Question text')).toHaveDisplayValue('');
+    expect(screen.queryAllByText('Listen back')).toHaveLength(0);
   });
 
   test('closes an assignment whose questions are frozen', async () => {

@@ -1,15 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { recordId } from '@/domain/ids';
 import { nextMotivationDay } from '@/domain/motivation/schedule';
 
 import { aMotivationMessage } from '../functions/jobs/aMotivationMessage';
 import { aLearner, daysFromToday, read, readWhere, save } from '../support';
-import { audio, pickDay, renderApp } from '../support/phone';
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
+import { audio, pickDay, press, renderApp } from '../support/phone';
 
 const [PAST_TUESDAY, PAST_THURSDAY] = ['2026-03-10', '2026-03-12'];
 
