@@ -1,14 +1,10 @@
-import express from 'express';
-import getPort from 'get-port';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
-import { LOOPBACK } from '@/dev/backend';
 
 import { startBackend } from './lib/backend';
 import { runScript, start, temporaryFolder } from './lib/lifecycle';
 import { chromiumPath } from './lib/prerequisites';
-import { serve } from './lib/serve';
+import { servePreview } from './lib/preview';
 
 const JEST_PROJECTS: Record<string, string[]> = {
   unit: ['unit'],
@@ -43,17 +39,6 @@ async function runJest(projects: string[]): Promise<Tally> {
   const report = JSON.parse(readReport(reportFile));
   const failed = report.numFailedTests + report.numRuntimeErrorTestSuites;
   return { exitCode, passed: report.numPassedTests, failed };
-}
-
-async function servePreview(): Promise<string> {
-  const folder = temporaryFolder();
-  const args = ['export', '--platform=web', '--no-minify', `--output-dir=${folder}`];
-  const exported = start('expo', args, { cwd: 'dev', stdio: ['ignore', 'ignore', 'inherit'] });
-  if ((await exported.exitCode) !== 0) throw new Error('The browser preview did not build.');
-
-  const port = await getPort();
-  await serve(express().use(express.static(folder)), LOOPBACK, port);
-  return `http://${LOOPBACK}:${port}`;
 }
 
 async function runPlaywright(previewUrl: string): Promise<Tally> {
