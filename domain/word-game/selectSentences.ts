@@ -3,7 +3,7 @@ import type { Sentence } from '../documents/wordGame';
 import { keepApart, timesAsked } from './keepApart';
 import { type Random, sample, shuffle } from './random';
 
-export const FEWEST_SENTENCES = 4;
+const FEWEST_SENTENCES = 4;
 const RECENT_PAGES = 3;
 const RECENT_SLOTS = QUESTIONS_IN_ROUND / 2;
 const SEEN_IDS_KEPT = 200;

@@ -91,6 +91,18 @@ describe('a round', () => {
     expect(await screen.findByText('You have cleared every word')).toBeOnTheScreen();
   });
 
+  test('playing again starts a new round with its lifelines back', async () => {
+    const { app } = await aRoundInPlay();
+    await app.goOffline();
+    await press('Phone a friend');
+    await play(Array(10).fill('tea'));
+
+    await press('Play again');
+    await press('Phone a friend');
+
+    expect(await screen.findByText(/^I think/)).toBeOnTheScreen();
+  });
+
   test('a new page from the teacher applies to the next round', async () => {
     const learner = await aLearnerWithSentences({ page: 2 });
     await aSentence(learner.schoolClass, { page: 1 });

@@ -30,7 +30,7 @@ function progressTones(round: Round): (Tone | null)[] {
 export function Question({ game, round, question, speech }: Props): ReactElement {
   const { t } = useTranslation();
   const { reportError } = useServices();
-  const [coinsJustEarned, setCoinsJustEarned] = useState(0);
+  const [resumedAnswered] = useState(question.picked !== null);
   const { sentence, friend } = question;
   const grade = gradeQuestion(question);
   const caption = t('common.questionOf', { number: round.slot + 1, total: round.questions.length });
@@ -38,7 +38,6 @@ export function Question({ game, round, question, speech }: Props): ReactElement
   async function pick(word: string): Promise<void> {
     const earned = await game.pick(word);
     if (!earned) return;
-    setCoinsJustEarned(earned.coins);
     const haptic = earned.correct
       ? NotificationFeedbackType.Success
       : NotificationFeedbackType.Error;
@@ -72,7 +71,7 @@ export function Question({ game, round, question, speech }: Props): ReactElement
           />
         )}
       </Column>
-      {coinsJustEarned > 0 && <FloatingCoins coins={coinsJustEarned} />}
+      {grade?.correct && !resumedAnswered && <FloatingCoins coins={grade.coins} />}
     </>
   );
 }
