@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
@@ -50,6 +51,7 @@ beforeEach(async () => {
   resetClock();
   setOnline(true);
   AppState.currentState = 'active';
+  focusManager.setFocused(true);
   AppState.addEventListener = (event, listener) =>
     DeviceEventEmitter.addListener(`appState:${event}`, listener);
   await AsyncStorage.clear();
