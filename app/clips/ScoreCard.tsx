@@ -1,13 +1,13 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { CoinReward } from '@/components/Coins';
 import { Badge, Card, Column, ProgressRing, Row, Text } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { isPass } from '@/domain/clips/progress';
 import { COINS_FOR_PRACTICE, PRACTICE_PASS_PCT } from '@/domain/coins/rewards';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWaitingActions } from '@/hooks/useOutbox';
 
 import type { SavedAttempt } from './useSaveAttempt';
@@ -27,8 +27,8 @@ export function ScoreCard({ attempt, summary }: Props): ReactElement {
   useEffect(() => {
     const { Success, Warning } = NotificationFeedbackType;
     notificationAsync(passed ? Success : Warning).catch(reportError);
-    AccessibilityInfo.announceForAccessibility(`${score}. ${summary}`);
-  }, [passed, reportError, score, summary]);
+  }, [passed, reportError]);
+  useAnnouncement(`${score}. ${summary}`);
 
   return (
     <Card>

@@ -10,14 +10,16 @@ import { showToast } from '@/hooks/useToast';
 import { type Upload, useUploadTask } from '@/hooks/useUploadTask';
 import { newId } from '@/services/newId';
 
-type ClipFields = { level: Level; audio: AudioChoice };
+export type ClipFields = { level: Level; audio: AudioChoice };
+
+/** Writes the document: what every clip has, with the form's other fields. */
+export type WriteClip<Fields> = (clip: Clip, fields: Fields) => Promise<void>;
 
 type Options<Fields> = {
   collection: ClipCollection;
   /** Null for a new clip. */
   saved: Clip | null;
-  /** Writes the document: what every clip has, with the form's other fields. */
-  write: (clip: Clip, fields: Fields) => Promise<void>;
+  write: WriteClip<Fields>;
   onDone: () => void;
 };
 

@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { WithClip } from '@/app/clips/WithClip';
 import type { ScreenProps } from '@/app/navigation/stack';
-import { FormAudio, FormChips, FormText, LEVEL_CHOICES, SaveButton } from '@/components/form';
-import { Header, Screen, Scroll } from '@/components/ui';
+import { FormAudio, FormChips, FormText, LEVEL_CHOICES } from '@/components/form';
 import { useSession } from '@/contexts/session';
 import type { DictationItem } from '@/domain/documents/practice';
 import { LIMITS } from '@/domain/limits';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
+import { ClipEditor } from '../clips/ClipEditor';
 import { useOwnClips } from '../clips/useOwnClips';
-import { useSaveClip } from '../clips/useSaveClip';
 import { OtherWordings } from './OtherWordings';
-import { type DictationFields, useDictationForm } from './useDictationForm';
+import { useDictationForm } from './useDictationForm';
 
 export function DictationEditorScreen({ route }: ScreenProps<'DictationEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -30,44 +28,28 @@ export function DictationEditorScreen({ route }: ScreenProps<'DictationEditor'>)
 function Editor({ saved }: { saved: DictationItem | null }): ReactElement {
   const { t } = useTranslation();
   const { database } = useSession();
-  const { control, handleSubmit, formState } = useDictationForm(saved);
-  const leave = useLeaveGuard(formState.isDirty);
-  const save = useSaveClip<DictationFields>({
-    collection: 'dictationItems',
-    saved,
-    write: (clip, { transcript, otherWordings }) =>
-      database.save('dictationItems', { ...clip, transcript, otherWordings }),
-    onDone: leave,
-  });
-
+  const form = useDictationForm(saved);
+  const { control } = form;
   return (
-    <Screen
-      header={
-        <Header
-          title={t(saved ? 'clips.library.edit' : 'clips.library.add')}
-          subtitle={t('dictation.title')}
-        />
+    <ClipEditor
+      kind="dictation"
+      saved={saved}
+      form={form}
+      write={(clip, { transcript, otherWordings }) =>
+        database.save('dictationItems', { ...clip, transcript, otherWordings })
       }
-      footer={<SaveButton task={save} onPress={handleSubmit(save.run)} />}
     >
-      <Scroll>
-        <FormAudio control={control} name="audio" label={t('clips.library.audio')} />
-        <FormChips
-          control={control}
-          name="level"
-          label={t('common.level')}
-          choices={LEVEL_CHOICES}
-        />
-        <FormText
-          multiline
-          autoCorrect={false}
-          control={control}
-          name="transcript"
-          label={t('dictationEditor.transcript')}
-          hint={t('dictationEditor.transcriptHint', { limit: LIMITS.transcriptWords })}
-        />
-        <OtherWordings control={control} />
-      </Scroll>
-    </Screen>
+      <FormAudio control={control} name="audio" label={t('clips.library.audio')} />
+      <FormChips control={control} name="level" label={t('common.level')} choices={LEVEL_CHOICES} />
+      <FormText
+        multiline
+        autoCorrect={false}
+        control={control}
+        name="transcript"
+        label={t('dictationEditor.transcript')}
+        hint={t('dictationEditor.transcriptHint', { limit: LIMITS.transcriptWords })}
+      />
+      <OtherWordings control={control} />
+    </ClipEditor>
   );
 }

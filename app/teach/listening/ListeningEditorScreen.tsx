@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { WithClip } from '@/app/clips/WithClip';
 import type { ScreenProps } from '@/app/navigation/stack';
-import { FormAudio, FormChips, FormText, LEVEL_CHOICES, SaveButton } from '@/components/form';
-import { Header, Screen, Scroll } from '@/components/ui';
+import { FormAudio, FormChips, FormText, LEVEL_CHOICES } from '@/components/form';
 import { useSession } from '@/contexts/session';
 import type { ListeningItem } from '@/domain/documents/practice';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
-import { DeleteClipButton } from '../clips/DeleteClipButton';
+import { ClipEditor } from '../clips/ClipEditor';
 import { useOwnClips } from '../clips/useOwnClips';
-import { useSaveClip } from '../clips/useSaveClip';
 import { QuestionCards } from './QuestionCards';
-import { type ListeningFields, useListeningForm } from './useListeningForm';
+import { useListeningForm } from './useListeningForm';
 
 export function ListeningEditorScreen({ route }: ScreenProps<'ListeningEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -30,39 +27,22 @@ export function ListeningEditorScreen({ route }: ScreenProps<'ListeningEditor'>)
 function Editor({ saved }: { saved: ListeningItem | null }): ReactElement {
   const { t } = useTranslation();
   const { database } = useSession();
-  const { control, handleSubmit, formState } = useListeningForm(saved);
-  const leave = useLeaveGuard(formState.isDirty);
-  const save = useSaveClip<ListeningFields>({
-    collection: 'listeningItems',
-    saved,
-    write: (clip, { title, questions }) =>
-      database.save('listeningItems', { ...clip, title, questions }),
-    onDone: leave,
-  });
-
+  const form = useListeningForm(saved);
+  const { control } = form;
   return (
-    <Screen
-      header={
-        <Header
-          title={t(saved ? 'clips.library.edit' : 'clips.library.add')}
-          subtitle={t('listening.title')}
-        >
-          {saved && <DeleteClipButton collection="listeningItems" clip={saved} onDeleted={leave} />}
-        </Header>
+    <ClipEditor
+      offersDelete
+      kind="listening"
+      saved={saved}
+      form={form}
+      write={(clip, { title, questions }) =>
+        database.save('listeningItems', { ...clip, title, questions })
       }
-      footer={<SaveButton task={save} onPress={handleSubmit(save.run)} />}
     >
-      <Scroll>
-        <FormText control={control} name="title" label={t('listening.editor.title')} />
-        <FormAudio control={control} name="audio" label={t('clips.library.audio')} />
-        <FormChips
-          control={control}
-          name="level"
-          label={t('common.level')}
-          choices={LEVEL_CHOICES}
-        />
-        <QuestionCards control={control} />
-      </Scroll>
-    </Screen>
+      <FormText control={control} name="title" label={t('listening.editor.title')} />
+      <FormAudio control={control} name="audio" label={t('clips.library.audio')} />
+      <FormChips control={control} name="level" label={t('common.level')} choices={LEVEL_CHOICES} />
+      <QuestionCards control={control} />
+    </ClipEditor>
   );
 }

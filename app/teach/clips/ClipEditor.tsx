@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SaveButton } from '@/components/form';
+import { Header, Screen, Scroll } from '@/components/ui';
+import type { Clip, PracticeResult } from '@/domain/documents/practice';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+
+import { DeleteClipButton } from './DeleteClipButton';
+import { type ClipFields, useSaveClip, type WriteClip } from './useSaveClip';
+
+type Props<Input extends FieldValues, Fields> = {
+  kind: PracticeResult['kind'];
+  saved: Clip | null;
+  form: UseFormReturn<Input, unknown, Fields>;
+  write: WriteClip<Fields>;
+  offersDelete?: boolean;
+  children: ReactNode;
+};
+
+export function ClipEditor<Input extends FieldValues, Fields extends ClipFields>({
+  kind,
+  saved,
+  form,
+  write,
+  offersDelete,
+  children,
+}: Props<Input, Fields>): ReactElement {
+  const { t } = useTranslation();
+  const collection = `${kind}Items` as const;
+  const leave = useLeaveGuard(form.formState.isDirty);
+  const save = useSaveClip({ collection, saved, write, onDone: leave });
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(saved ? 'clips.library.edit' : 'clips.library.add')}
+          subtitle={t(`${kind}.title`)}
+        >
+          {saved && offersDelete && (
+            <DeleteClipButton collection={collection} clip={saved} onDeleted={leave} />
+          )}
+        </Header>
+      }
+      footer={<SaveButton task={save} onPress={form.handleSubmit(save.run)} />}
+    >
+      <Scroll>{children}</Scroll>
+    </Screen>
+  );
+}
