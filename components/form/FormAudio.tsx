@@ -14,7 +14,7 @@ import { ClipBar } from '../ClipControls';
 import { Button, Card, Field, Row } from '../ui';
 import type { FormFieldProps } from './fieldProps';
 import type { AudioChoice } from './mediaFields';
-import { Recorder } from './Recorder';
+import { Recorder, useMicrophoneOn } from './Recorder';
 
 /** Record or choose a clip, and listen back. */
 export function FormAudio<Values extends FieldValues, Output>({
@@ -29,6 +29,7 @@ export function FormAudio<Values extends FieldValues, Output>({
   const player = useClipPlayer();
   // On iOS, stopping a clip closes the audio session just after a new recording has opened it.
   const listening = useStore(player.playback, ({ state }) => state === 'playing');
+  const microphoneOn = useMicrophoneOn();
   const [recording, setRecording] = useState(false);
 
   function take(audio: AudioChoice | null): void {
@@ -55,6 +56,7 @@ export function FormAudio<Values extends FieldValues, Output>({
           <ClipBar
             player={player}
             source={chosen.source}
+            disabled={microphoneOn}
             title={t('common.media.listen')}
             caption={chosen.durationSec > 0 ? formatDuration(chosen.durationSec) : undefined}
           />
@@ -69,7 +71,7 @@ export function FormAudio<Values extends FieldValues, Output>({
               icon="mic-outline"
               label={recordLabel}
               spokenLabel={`${recordLabel}: ${label}`}
-              disabled={listening}
+              disabled={listening || microphoneOn}
               onPress={record.run}
             />
             <Button

@@ -1,6 +1,7 @@
 import { RecordingPresets, useAudioRecorder, useAudioRecorderState } from 'expo-audio';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 
 import { useServices } from '@/contexts/services';
 import { formatDuration } from '@/domain/duration';
@@ -11,6 +12,9 @@ import { checkFile } from '@/services/media';
 
 import { Button } from '../ui';
 import type { AudioChoice } from './mediaFields';
+
+/** While it is true, saving the form would drop the recording, and on iOS a clip would end it. */
+export const useMicrophoneOn = create(() => false);
 
 /** Records from the moment it is shown until its button is tapped. Null is a failed recording. */
 export function Recorder({
@@ -38,6 +42,11 @@ export function Recorder({
     // Left on, recording mode sends an iPhone's sound to the earpiece.
     return () => void setAudioUse({ others: 'duckOthers' }).catch(reportError);
   }, [recorder, reportError]);
+
+  useEffect(() => {
+    useMicrophoneOn.setState(true);
+    return () => useMicrophoneOn.setState(false);
+  }, []);
 
   async function finish(): Promise<AudioChoice> {
     await recorder.stop();

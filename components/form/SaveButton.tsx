@@ -5,14 +5,23 @@ import { percentOf } from '@/domain/percent';
 import type { Upload } from '@/hooks/useUploadTask';
 
 import { Button, Column, IconButton, ProgressBar, Row, Text } from '../ui';
+import { useMicrophoneOn } from './Recorder';
 
 type Props = { task: Upload & { busy: boolean }; label?: string; onPress: () => void };
 
 /** While a file goes up, it gives way to the upload's progress and a way to cancel. */
 export function SaveButton({ task, label, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const microphoneOn = useMicrophoneOn();
   if (task.progress === null)
-    return <Button label={label ?? t('common.save')} busy={task.busy} onPress={onPress} />;
+    return (
+      <Button
+        label={label ?? t('common.save')}
+        busy={task.busy}
+        disabled={microphoneOn}
+        onPress={onPress}
+      />
+    );
   return (
     <Row gap="md">
       <Column gap="sm" fill>

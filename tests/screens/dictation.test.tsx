@@ -4,11 +4,7 @@ import { Platform } from 'react-native';
 
 import { aClass, aDictationItem, aLearner, read, readWhere } from '../support';
 import { easyToFind, rowOf } from '../support/clips';
-import { audio, renderApp } from '../support/phone';
-
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
+import { audio, press, renderApp } from '../support/phone';
 
 async function openFromHome(clip) {
   await press('Practice', 'tab');
@@ -167,6 +163,15 @@ test('a transcript with no words is refused', async () => {
   await press('Save');
 
   expect(await screen.findByText('Write at least one word.')).toBeOnTheScreen();
+});
+
+test('a clip cannot be saved in the middle of its recording', async () => {
+  await openLibrary((await aClass()).teacher);
+  await press('New clip');
+
+  await press('Record: Audio');
+
+  await waitFor(() => expect(screen.getByLabelText('Save')).toBeDisabled());
 });
 
 test('a suggested wording is saved with the clip', async () => {
