@@ -15,19 +15,21 @@ function nodeProject(displayName, testMatch) {
 }
 
 // To reach the emulators from Jest, Firebase and what it depends on need their Node builds.
+// `@firebase/firestore` keeps its phone build: the emulator garbles the Node build's gRPC stream.
 const firebaseForNode = Object.fromEntries(
   [
     'firebase/app',
     'firebase/auth',
     'firebase/firestore',
     'firebase/functions',
-    '@firebase/firestore',
     '@firebase/functions',
     '@firebase/util',
     'jose',
     'uuid',
   ].map((name) => [`^${name}$`, require.resolve(name)]),
 );
+
+const librariesToCompile = ['@?react-native', '@?expo', '@react-navigation', '@firebase/firestore'];
 
 function phoneProject(platform) {
   return {
@@ -36,7 +38,11 @@ function phoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     testEnvironment: '<rootDir>/tests/support/phone/environment.js',
-    transform: { '\\.[jt]sx?$': ['<rootDir>/tests/support/phone/transformer.js', { platform }] },
+    transform: {
+      '@firebase/firestore': '@swc/jest',
+      '\\.[jt]sx?$': ['<rootDir>/tests/support/phone/transformer.js', { platform }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${librariesToCompile.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUp.ts'],
     moduleNameMapper: { ...sharedModules, ...firebaseForNode },

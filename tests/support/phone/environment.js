@@ -1,12 +1,16 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { JSDOM } = require('jsdom');
 
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   timers = [];
+  // Firestore's phone build talks through XMLHttpRequest, which Node lacks.
+  window = new JSDOM('', { url: `http://${process.env.FIRESTORE_EMULATOR_HOST}` }).window;
 
   async setup() {
     await super.setup();
     // Expo replaces these with its own, made for a phone; `setUp.ts` puts them back.
     this.global.nodeGlobals = { fetch, URL, URLSearchParams };
+    this.global.XMLHttpRequest = this.window.XMLHttpRequest;
     this.global.setTimeout = (...args) => {
       const timer = setTimeout(...args);
       this.timers.push(timer);
@@ -17,6 +21,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   /** Timers end with the app. React Query's would otherwise keep Jest waiting for minutes. */
   async teardown() {
     this.timers.forEach(clearTimeout);
+    this.window.close();
     await super.teardown();
   }
 };
