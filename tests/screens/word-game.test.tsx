@@ -91,6 +91,18 @@ describe('a round', () => {
     expect(await screen.findByText('You have cleared every word')).toBeOnTheScreen();
   });
 
+  test('a miss is listed even if the signal went before the list first arrived', async () => {
+    const { app } = await aRoundInPlay();
+    await app.goOffline();
+    await play(['rain']);
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(keys.filter((key) => key.includes('mirror/wrongWords')));
+
+    await app.restart();
+
+    expect(await screen.findByText('1 word to review')).toBeOnTheScreen();
+  });
+
   test('playing again starts a new round with its lifelines back', async () => {
     const { app } = await aRoundInPlay();
     await app.goOffline();

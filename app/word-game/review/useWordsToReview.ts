@@ -21,8 +21,10 @@ export function useWordsToReview(): Loadable<ReviewWord[]> {
     [sentences.data],
   );
   const toReview = useMemo(() => {
-    if (!words.data || !sentencesById) return undefined;
-    return wordsToReviewAfterUnconfirmed(words.data, unconfirmed, { userId, sentencesById });
+    // The signal may have gone before the server's list first arrived; a miss still shows at once.
+    const knowsSomething = words.data !== undefined || unconfirmed.length > 0;
+    if (!knowsSomething || !sentencesById) return undefined;
+    return wordsToReviewAfterUnconfirmed(words.data ?? [], unconfirmed, { userId, sentencesById });
   }, [words.data, unconfirmed, userId, sentencesById]);
 
   return derived([sentences, words], toReview);
