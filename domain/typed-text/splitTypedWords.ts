@@ -1,10 +1,11 @@
-import { NUMBER_MARK, splitWords, type Word } from './splitWords';
+import { respellNumbers } from './respellNumbers';
+import { splitWords, type Word } from './splitWords';
 
 /** Words that hyphens hold together, or one word on its own. */
 type Compound = Word[];
 
-/** What a hyphen may stand for, the closest reading first: `e-mail` is `email`, `7-30` is `7:30`. */
-const HYPHEN_READINGS = ['-', NUMBER_MARK, ''];
+/** What a hyphen may stand for, the closest reading first: `e-mail` is also `email`. */
+const HYPHEN_READINGS = ['-', ''];
 
 function isHyphenatedToNext(word: Word): boolean {
   return !word.spaceAfter && /\p{Pd}$/u.test(word.text);
@@ -38,16 +39,17 @@ function indexBySpelling(compounds: Compound[]): Map<string, Compound> {
 
 function respell(typed: Compound, expected: Map<string, Compound>): Compound {
   const asTyped = spell(typed, '-');
-  let match = expected.get(asTyped);
-  if (typed.length > 1) {
-    match ??= expected.get(spell(typed, NUMBER_MARK)) ?? expected.get(spell(typed, ''));
-  }
+  const match = expected.get(asTyped) ?? expected.get(spell(typed, ''));
   return match && spell(match, '-') !== asTyped ? match : typed;
+}
+
+function textOf(words: Word[]): string {
+  return words.map(({ text, spaceAfter }) => (spaceAfter ? `${text} ` : text)).join('');
 }
 
 /** A typed word that differs from an expected one only in hyphens takes the expected spelling. */
 export function splitTypedWords(typed: string, expectedWords: Word[]): Word[] {
-  const typedWords = splitWords(typed);
+  const typedWords = splitWords(respellNumbers(typed, textOf(expectedWords)));
   if (![...expectedWords, ...typedWords].some(isHyphenatedToNext)) return typedWords;
 
   const expected = indexBySpelling(compoundsOf(expectedWords));

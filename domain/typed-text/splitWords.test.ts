@@ -13,6 +13,10 @@ test('a hyphen makes two words with no space between them', () => {
   ]);
 });
 
+test('a dash between digits stays inside its word', () => {
+  expect(textsOf('pages 10-12')).toEqual(['pages', '10-12']);
+});
+
 test('a full stop with no space after it does not make an abbreviation', () => {
   expect(textsOf("So do I.I'm sure")).toEqual(['So', 'do', 'I.', "I'm", 'sure']);
 });

@@ -10,24 +10,27 @@ export type Word = {
 };
 
 /** Stands in a key for whichever mark was between two digits. */
-export const NUMBER_MARK = '.';
+const NUMBER_MARK = '.';
 
 const APOSTROPHE = "['’‘ʼ´`′]";
 const LETTERS = '[\\p{L}\\p{N}][\\p{L}\\p{N}\\p{M}]*';
-const MARK_BETWEEN_DIGITS = '(?<=\\d)[^\\p{L}\\p{N}\\p{Pd}\\s](?=\\d)';
+const MARK_BETWEEN_DIGITS = '(?<=\\d)[^\\p{L}\\p{N}\\s](?=\\d)';
 const DOTTED_ABBREVIATION = `\\p{L}(?:\\.\\p{L}(?!${APOSTROPHE}?[\\p{L}\\p{N}]))+`;
 const PART = `(?:\\d*${DOTTED_ABBREVIATION}|${LETTERS})`;
 
 const WORD = new RegExp(`${PART}(?:(?:${APOSTROPHE}+|${MARK_BETWEEN_DIGITS})${PART})*`, 'gu');
 const APOSTROPHES = new RegExp(APOSTROPHE, 'g');
-const THOUSANDS = /^[1-9]\d{0,2}(?:\.\d{3})+(?!\d)/;
+const THOUSANDS = /(?<![\d.,])[1-9]\d{0,2}(?:,\d{3})+(?!\d)/g;
+
+export function withoutThousandsCommas(text: string): string {
+  return text.replace(THOUSANDS, (number) => number.replace(/,/g, ''));
+}
 
 function keyOf(word: string): string {
   if (/^[A-Za-z]+$/.test(word)) return word.toLowerCase();
-  return foldLetters(word.replace(APOSTROPHES, ''))
+  return foldLetters(withoutThousandsCommas(word).replace(APOSTROPHES, ''))
     .replace(/[^\p{L}\p{N}]/gu, NUMBER_MARK)
-    .replace(/\.(?!\d)/g, '')
-    .replace(THOUSANDS, (number) => number.replace(/\./g, ''));
+    .replace(/\.(?!\d)/g, '');
 }
 
 /** An opening quote belongs to the word after it; any other mark to the word before. */
