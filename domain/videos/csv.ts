@@ -2,12 +2,15 @@ import { unparse } from 'papaparse';
 
 /** Without it, Excel reads the file in the computer's own code page and breaks ş, ğ and İ. */
 const UTF8_MARK = '\uFEFF';
-/** The comma is the decimal mark in Turkey, so Excel there splits columns at semicolons. */
-const DELIMITER = ';';
 /** Papa Parse's own pattern lets through a formula that has a line break in it. */
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-/** The keys of the rows become the header. */
-export function csvForExcel(rows: Record<string, string | number>[]): string {
-  return UTF8_MARK + unparse(rows, { delimiter: DELIMITER, escapeFormulae: FORMULA_START });
+/** The keys of the rows become the header. `decimalMark` is that of the reader's region. */
+export function csvForExcel(
+  rows: Record<string, string | number>[],
+  decimalMark: string | null,
+): string {
+  // Where the comma is the decimal mark, as in Turkey, Excel splits columns at semicolons.
+  const delimiter = decimalMark === ',' ? ';' : ',';
+  return UTF8_MARK + unparse(rows, { delimiter, escapeFormulae: FORMULA_START });
 }

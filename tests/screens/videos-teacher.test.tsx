@@ -122,7 +122,7 @@ test("the term's CSV has a line for each learner", async () => {
 
   await waitFor(() => expect(files.shared).toHaveLength(1));
   expect(files.shared[0].text.split('\r\n').slice(1)).toEqual([
-    expect.stringMatching(/^Çağla Öz;.*;The verb to be;.*;Not started;0;$/),
-    expect.stringMatching(/^Şule Işık;/),
+    expect.stringMatching(/^Çağla Öz,.*,The verb to be,.*,Not started,0,$/),
+    expect.stringMatching(/^Şule Işık,/),
   ]);
 });

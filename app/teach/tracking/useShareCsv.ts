@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/services';
@@ -41,7 +42,7 @@ export function useShareCsv(
     await files.share({
       name: t('tracking.export.fileName', { name, day: today }),
       mimeType: 'text/csv',
-      text: csvForExcel(rows.map(cellsOf)),
+      text: csvForExcel(rows.map(cellsOf), getLocales()[0].decimalSeparator),
     });
   });
 }
