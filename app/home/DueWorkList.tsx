@@ -7,7 +7,7 @@ import { Column, Illustration, ListRow, Loaded, SectionTitle } from '@/component
 import type { StudyAssignment } from '@/domain/documents/study';
 import type { AssignedLesson } from '@/domain/videos/tracking';
 
-import { useCompletion } from '../teach/tracking/queries';
+import { useCompletion } from '../teach/tracking/useCompletion';
 import { useDueWork, useSubmittedCount } from './useDueWork';
 
 export function DueWorkList(): ReactElement {
@@ -50,7 +50,7 @@ function StudyRow({ assignment }: { assignment: StudyAssignment }): ReactElement
 function VideoRow({ assignment, lesson }: AssignedLesson): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const completion = useCompletion(lesson);
+  const completion = useCompletion(assignment);
   return (
     <ListRow
       title={lesson.title}

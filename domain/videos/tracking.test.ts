@@ -1,7 +1,7 @@
 import { learner, lessonWith, progressWith, videoAssignmentWith } from '@/tests/fixtures/documents';
 import { TIME_ZONE } from '@/tests/fixtures/time';
 
-import { assignedLessons, needsReminder, stageOf, trackingRows } from './tracking';
+import { assignedLessons, completionOf, needsReminder, stageOf, trackingRows } from './tracking';
 
 const today = '2026-03-20';
 const assignment = videoAssignmentWith({ assignedOn: '2026-03-01', dueOn: '2026-03-12' });
@@ -26,6 +26,13 @@ test('a learner who joined after the due day is not behind', () => {
   const row = rowFor({ joinedOn: '2026-03-13' });
 
   expect([row.standing, needsReminder(row, today)]).toEqual(['joinedLater', false]);
+});
+
+test('an assignment can be complete without a learner who joined after the due day', () => {
+  const finished = rowFor({ progress: [progressWith({ watched: true })] });
+  const latecomer = rowFor({ joinedOn: '2026-03-13' });
+
+  expect(completionOf([finished, latecomer])).toEqual({ watched: 1, total: 1 });
 });
 
 test('an assignment whose lesson is gone is left out', () => {

@@ -26,6 +26,8 @@ export type TrackingRow = AssignedLesson & {
   standing: Standing | 'joinedLater';
 };
 
+export type Completion = { watched: number; total: number };
+
 type Records = { learners: User[]; assigned: AssignedLesson[]; progress: LessonProgress[] };
 type Calendar = { today: Day; timeZone: string };
 
@@ -77,11 +79,14 @@ export function trackingRows(records: Records, { today, timeZone }: Calendar): T
   );
 }
 
-export function passesBoardFilter(
-  { standing, watched }: TrackingRow,
-  filter: BoardFilter,
-): boolean {
-  if (filter === 'done') return watched;
+/** What was due before a learner joined the class counts on neither side. */
+export function completionOf(rows: TrackingRow[]): Completion {
+  const owed = rows.filter(({ standing }) => standing !== 'joinedLater');
+  return { watched: owed.filter(({ watched }) => watched).length, total: owed.length };
+}
+
+export function passesBoardFilter({ standing }: TrackingRow, filter: BoardFilter): boolean {
+  if (filter === 'done') return standing === 'onTime' || standing === 'late';
   return filter === 'all' || standing === filter;
 }
 

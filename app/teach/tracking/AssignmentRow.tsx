@@ -9,14 +9,14 @@ import { useClasses } from '@/contexts/classes';
 import { type AssignedLesson, stageOf } from '@/domain/videos/tracking';
 
 import { CompletionRing } from './CompletionRing';
-import { useCompletion } from './queries';
+import { useCompletion } from './useCompletion';
 
 /** An assignment with how many have watched it. It opens the board. */
 export function AssignmentRow({ assignment, lesson }: AssignedLesson): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const datesOf = useAssignmentDates();
-  const completion = useCompletion(lesson);
+  const completion = useCompletion(assignment);
   const isOpen = stageOf(assignment, useClasses().today) === 'open';
   return (
     <ListRow

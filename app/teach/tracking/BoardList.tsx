@@ -21,6 +21,7 @@ import { searchFor } from '@/domain/names';
 import {
   BOARD_FILTERS,
   type BoardFilter,
+  completionOf,
   passesBoardFilter,
   type TrackingRow,
 } from '@/domain/videos/tracking';
@@ -78,13 +79,13 @@ export function BoardList({
 function Summary({ assignment, rows }: Board): ReactElement {
   const { t } = useTranslation();
   const datesOf = useAssignmentDates();
-  const watched = rows.filter((row) => row.watched).length;
+  const completion = completionOf(rows);
   return (
     <Card>
       <Row gap="lg">
-        <CompletionRing size="medium" completion={{ watched, total: rows.length }} />
+        <CompletionRing size="medium" completion={completion} />
         <Column gap="none" fill>
-          <Text variant="heading">{t('tracking.haveWatched', { count: watched })}</Text>
+          <Text variant="heading">{t('tracking.haveWatched', { count: completion.watched })}</Text>
           <Text tone="muted" numberOfLines={1}>
             {useClass().name}
           </Text>

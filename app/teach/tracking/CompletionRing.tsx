@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProgressRing } from '@/components/ui';
-
-import type { Completion } from './queries';
+import type { Completion } from '@/domain/videos/tracking';
 
 type Props = { completion: Completion | undefined; size?: 'small' | 'medium' };
 

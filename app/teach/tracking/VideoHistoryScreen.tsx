@@ -17,7 +17,7 @@ import {
   Text,
 } from '@/components/ui';
 import { STANDINGS } from '@/domain/videos/standing';
-import type { TrackingRow } from '@/domain/videos/tracking';
+import { completionOf, type TrackingRow } from '@/domain/videos/tracking';
 
 import { CompletionRing } from './CompletionRing';
 import { useVideoHistory } from './queries';
@@ -74,7 +74,7 @@ export function VideoHistoryScreen({ route }: ScreenProps<'VideoHistory'>): Reac
 
 function TermSummary({ rows }: { rows: TrackingRow[] }): ReactElement {
   const { t } = useTranslation();
-  const completion = { watched: rows.filter(({ watched }) => watched).length, total: rows.length };
+  const completion = completionOf(rows);
   const tallies = STANDINGS.map((standing) => ({
     standing,
     count: rows.filter((row) => row.standing === standing).length,

@@ -1,5 +1,5 @@
 import { type QueryConstraint, where } from 'firebase/firestore';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useClass, useClasses } from '@/contexts/classes';
 import { useSession } from '@/contexts/session';
@@ -8,43 +8,23 @@ import type { Lesson, LessonProgress } from '@/domain/documents/videos';
 import {
   type AssignedLesson,
   behindFirst,
+  completionOf,
   givenBy,
   type TrackingRow,
   trackingRows,
 } from '@/domain/videos/tracking';
 import { derived, type Loadable } from '@/hooks/loadable';
 import { useClassLearners } from '@/hooks/useClassLearners';
-import { type DataKey, useFetched } from '@/hooks/useFetched';
+import { useFetched } from '@/hooks/useFetched';
 import { useLive } from '@/hooks/useLive';
 import type { Database } from '@/services/database';
 import { refusalOf } from '@/services/errors';
 
 import { useClassVideos } from '../lessons/useClassVideos';
-
-export type Completion = { watched: number; total: number };
+import { completionKey } from './useCompletion';
 
 function progressIn(lesson: Lesson): QueryConstraint[] {
   return [where('classId', '==', lesson.classId), where('lessonId', '==', lesson.id)];
-}
-
-function watchedCountKey(lesson: Lesson): DataKey {
-  return ['lessonProgress', 'watchedCount', lesson.id];
-}
-
-/** Counted by the server, so that a row costs one read whatever the size of the class. */
-export function useCompletion(lesson: Lesson): Completion | undefined {
-  const { data: watched } = useFetched(
-    watchedCountKey(lesson),
-    (database) =>
-      database.count('lessonProgress', [...progressIn(lesson), where('watched', '==', true)]),
-    { keep: true },
-  );
-  const { data: total } = useFetched(
-    ['users', 'classSize', lesson.classId],
-    (database) => database.count('users', [where('classId', '==', lesson.classId)]),
-    { keep: true },
-  );
-  return watched === undefined || total === undefined ? undefined : { watched, total };
 }
 
 /** Every learner of the class on one assignment, live, those who are behind first. */
@@ -54,18 +34,7 @@ export function useBoard({ assignment, lesson }: AssignedLesson): Loadable<Track
   const learners = useClassLearners();
   const progress = useLive<LessonProgress[]>(
     ['lessonProgress', 'inLesson', lesson.id],
-    (database, { next, error }) =>
-      database.watchList('lessonProgress', progressIn(lesson), {
-        error,
-        next: (records) => {
-          // Keeps the list of assignments in step with the board.
-          queryClient.setQueryData(
-            watchedCountKey(lesson),
-            records.filter(({ watched }) => watched).length,
-          );
-          next(records);
-        },
-      }),
+    (database, watcher) => database.watchList('lessonProgress', progressIn(lesson), watcher),
   );
   const rows = useMemo(() => {
     if (!learners.data || !progress.data) return undefined;
@@ -76,6 +45,12 @@ export function useBoard({ assignment, lesson }: AssignedLesson): Loadable<Track
     };
     return trackingRows(records, calendar).sort(behindFirst);
   }, [assignment, lesson, learners.data, progress.data, calendar]);
+
+  // Keeps the list of assignments in step with the board.
+  useEffect(() => {
+    if (rows) queryClient.setQueryData(completionKey(assignment), completionOf(rows));
+  }, [assignment, queryClient, rows]);
+
   return derived([learners, progress], rows);
 }
 
