@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Row, Tappable, Text } from '@/components/ui';
 import { DISABLED_OPACITY, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { type Help, isLifelineUsed, type Round } from '@/domain/word-game/round';
+import { useJustAppeared } from '@/hooks/useJustAppeared';
 import { themedStyles } from '@/hooks/useTheme';
-
-import { useJustAppeared } from '../round/useJustAppeared';
 
 const LIFELINES = [
   { help: 'audience', icon: 'people' },

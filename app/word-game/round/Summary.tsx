@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, Notice, Scroll, SectionTitle } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { type Round, summariseRound } from '@/domain/word-game/round';
+import { useJustAppeared } from '@/hooks/useJustAppeared';
 
 import { useWordsToReview } from '../review/useWordsToReview';
 import { SentenceCard } from '../SentenceCard';
@@ -12,7 +13,6 @@ import { HearButton } from '../speech/HearButton';
 import type { Speech } from '../speech/useSpeech';
 import type { Game } from './game';
 import { ScoreCard } from './ScoreCard';
-import { useJustAppeared } from './useJustAppeared';
 
 type Props = { game: Game; round: Round; speech: Speech };
 
