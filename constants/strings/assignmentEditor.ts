@@ -40,7 +40,6 @@ const en = {
   saveDraft: 'Save draft',
   publish: 'Publish',
   finishQuestion: 'Finish question {{number}} first.',
-  notSaved: 'Not saved yet. See what is marked.',
   confirmPublish: {
     title: 'Publish to the class?',
     body: 'Learners will see it at once. You can change the questions until the first learner submits.',
@@ -114,7 +113,6 @@ const tr: typeof en = {
   saveDraft: 'Taslağı kaydet',
   publish: 'Yayımla',
   finishQuestion: 'Önce {{number}}. soruyu tamamla.',
-  notSaved: 'Henüz kaydedilmedi. İşaretli yerlere bak.',
   confirmPublish: {
     title: 'Sınıfa yayımlansın mı?',
     body: 'Öğrenciler ödevi hemen görür. İlk öğrenci gönderene kadar soruları değiştirebilirsin.',

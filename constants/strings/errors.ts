@@ -13,6 +13,7 @@ const en = {
   notCounted: 'Some of your work could not be counted. {{reason}}',
   crashed: 'Sayfa ran into a problem',
   crashedHint: 'Your saved work is still on this phone.',
+  notSaved: 'Not saved yet. See what is marked.',
   field: {
     required: 'This is needed.',
     invalid: 'This does not look right.',
@@ -52,6 +53,7 @@ const tr: typeof en = {
   notCounted: 'Yaptıklarının bir kısmı sayılamadı. {{reason}}',
   crashed: 'Sayfa bir sorunla karşılaştı',
   crashedHint: 'Kaydedilen çalışmaların bu telefonda duruyor.',
+  notSaved: 'Henüz kaydedilmedi. İşaretli yerlere bak.',
   field: {
     required: 'Bu alan gerekli.',
     invalid: 'Bu doğru görünmüyor.',

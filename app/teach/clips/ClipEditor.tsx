@@ -6,6 +6,7 @@ import { SaveButton } from '@/components/form';
 import { Header, Screen, Scroll } from '@/components/ui';
 import type { Clip, PracticeResult } from '@/domain/documents/practice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { showToast } from '@/hooks/useToast';
 
 import { DeleteClipButton } from './DeleteClipButton';
 import { type ClipFields, useSaveClip, type WriteClip } from './useSaveClip';
@@ -43,7 +44,12 @@ export function ClipEditor<Input extends FieldValues, Fields extends ClipFields>
           )}
         </Header>
       }
-      footer={<SaveButton task={save} onPress={form.handleSubmit(save.run)} />}
+      footer={
+        <SaveButton
+          task={save}
+          onPress={form.handleSubmit(save.run, () => showToast(t('errors.notSaved'), 'wrong'))}
+        />
+      }
     >
       <Scroll>{children}</Scroll>
     </Screen>
