@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ type Props = {
   question: { title: string; body: string };
   remove: () => Promise<void>;
   changes: CollectionName[];
-  /** Called before the lists refresh, while the caller is still on the screen. */
+  /** Called before the lists refresh, unless the person has left the screen meanwhile. */
   onDeleted?: () => void;
   /** Where several stand in a list, says which one this is. */
   label?: string;
@@ -21,11 +22,12 @@ type Props = {
 /** Asks first, then deletes. */
 export function DeleteButton({ question, remove, changes, onDeleted, label }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const deletion = useTask(
     async () => {
       await remove();
       showToast(t('common.deleted'));
-      onDeleted?.();
+      if (navigation.isFocused()) onDeleted?.();
     },
     { changes },
   );

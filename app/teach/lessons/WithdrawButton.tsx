@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,12 +12,13 @@ type Props = { assignmentId: string; onWithdrawn: () => void };
 
 export function WithdrawButton({ assignmentId, onWithdrawn }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { database } = useSession();
   const withdrawal = useTask(
     async () => {
       await database.remove('videoAssignments', assignmentId);
       showToast(t('lessonEditor.assignment.withdrawn'));
-      onWithdrawn();
+      if (navigation.isFocused()) onWithdrawn();
     },
     { changes: ['videoAssignments'] },
   );
