@@ -23,8 +23,8 @@ const en = {
     retries_zero: 'Tried once',
     retries_one: '{{count}} retry · best {{best}}%',
     retries_other: '{{count}} retries · best {{best}}%',
-    noLearners: 'This class has no learners',
-    noLearnersHint: 'Link them under Learners in the Teach tab.',
+    noLearners: 'Nobody in this class is at level {{level}}',
+    noLearnersHint: 'Choose another class in the Teach tab, or set levels under Learners.',
     noWordsHint: 'Words that learners miss on their first try are collected here.',
   },
 };
@@ -54,8 +54,9 @@ const tr: typeof en = {
     retries_zero: 'Bir kez denedi',
     retries_one: '{{count}} tekrar · en iyi %{{best}}',
     retries_other: '{{count}} tekrar · en iyi %{{best}}',
-    noLearners: 'Bu sınıfta öğrenci yok',
-    noLearnersHint: 'Yönet sekmesindeki Öğrenciler bölümünden ekle.',
+    noLearners: 'Bu sınıfta {{level}} seviyesinde öğrenci yok',
+    noLearnersHint:
+      'Yönet sekmesinde başka bir sınıf seç ya da Öğrenciler bölümünden seviyeleri ayarla.',
     noWordsHint: 'Öğrencilerin ilk denemede kaçırdığı kelimeler burada toplanır.',
   },
 };

@@ -36,6 +36,25 @@ test('someone who has left the class is not counted', () => {
   });
 });
 
+test('a learner of another level is not listed as yet to try', () => {
+  const inClass = [
+    { id: 'elif', level: 'A1' },
+    { id: 'mert', level: 'B1' },
+  ];
+
+  expect(classReport({ ...item, level: 'A1' }, inClass, []).learners).toMatchObject([
+    { id: 'elif' },
+  ]);
+});
+
+test('a try stays in the report after the learner has moved up a level', () => {
+  const results = [{ userId: 'mert', at: 1, ...perfect }];
+
+  const report = classReport({ ...item, level: 'A1' }, [{ id: 'mert', level: 'A2' }], results);
+
+  expect(report.triedCount).toBe(1);
+});
+
 test("a word that was missed only long ago leaves the learner's list", () => {
   const recent = Array(RECENT_ATTEMPTS).fill({ at: 2, ...perfect });
 

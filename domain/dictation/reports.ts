@@ -41,14 +41,20 @@ function weakestFirst(a: LearnerReport, b: LearnerReport): number {
   return b.attempts.length - a.attempts.length;
 }
 
-/** The average and the words come from first tries: after one, a learner has seen the transcript. */
+/**
+ * Covers the learners whose level offers them the clip, and any who tried it at an earlier level.
+ * The average and the words come from first tries: after one, a learner has seen the transcript.
+ */
 export function classReport(
-  item: Wordings,
+  item: DictationItem,
   inClass: User[],
   results: PracticeResult[],
 ): ClassReport {
   const attemptsByLearner = groupBy(newestFirst(results), ({ userId }) => userId);
-  const learners = inClass.map(({ id, displayName }) => {
+  const covered = inClass.filter(
+    ({ id, level }) => level === item.level || attemptsByLearner.has(id),
+  );
+  const learners = covered.map(({ id, displayName }) => {
     const attempts = attemptsByLearner.get(id) ?? [];
     return {
       id,

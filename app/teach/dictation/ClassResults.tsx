@@ -20,7 +20,7 @@ export function ClassResults({ item }: { item: DictationItem }): ReactElement {
   const noLearners = (
     <EmptyState
       illustration="learners"
-      title={t('dictationEditor.report.noLearners')}
+      title={t('dictationEditor.report.noLearners', { level: item.level })}
       hint={t('dictationEditor.report.noLearnersHint')}
     />
   );
