@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 
 import { type Backend, LOOPBACK, PROJECT_ID } from '@/dev/backend';
 import deployed from '@/firebase.json';
+import { PUSH_SECRETS } from '@/functions/src/push/sendPush';
 
 import { functionsBundle } from './functionsBundle';
 import { onStop, start, type Started, temporaryFolder } from './lifecycle';
@@ -14,8 +15,12 @@ import { requireEmulatorTools } from './prerequisites';
 const LAST_START_UP_LINE = 'Issues? Report them';
 const ROUTINE_LINE = /^i {2}|Callable request verification passed|^\s*$/;
 
+/** No settings file is copied, so the emulated functions can send no real push. */
 async function prepareFunctions(folder: string, watch: boolean): Promise<void> {
   cpSync('functions/package.json', join(folder, 'package.json'));
+  // The emulator asks Google's Secret Manager for any secret that this file lacks.
+  const secrets = PUSH_SECRETS.map((name) => `${name}=unused`);
+  writeFileSync(join(folder, '.secret.local'), secrets.join('\n'));
   symlinkSync(resolve('node_modules'), join(folder, 'node_modules'));
   const bundler = await context(functionsBundle(folder));
   onStop(() => bundler.dispose());

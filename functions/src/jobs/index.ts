@@ -5,7 +5,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { FUNCTIONS_REGION } from '@/domain/callables';
 
-import { sendPush } from '../push/sendPush';
+import { PUSH_SECRETS, sendPush } from '../push/sendPush';
 import { finishDeletions } from './deletions';
 import { deliverMotivation } from './motivation';
 import { postDueReminders } from './reminders';
@@ -17,7 +17,7 @@ export const reminderJob = onSchedule(QUARTER_HOURLY, () =>
   postDueReminders(getFirestore(), Date.now()),
 );
 
-export const motivationJob = onSchedule(QUARTER_HOURLY, () =>
+export const motivationJob = onSchedule({ ...QUARTER_HOURLY, secrets: PUSH_SECRETS }, () =>
   deliverMotivation(getFirestore(), Date.now(), sendPush),
 );
 

@@ -3,9 +3,12 @@ import { getMessaging } from 'firebase-admin/messaging';
 import { fcmSender } from './fcm';
 import type { Push, PushSender } from './types';
 
+/** A function that pushes lists these, and finds them among its environment variables. */
+export const PUSH_SECRETS = ['APNS_SIGNING_KEY'];
+
 // The settings are not declared as params, which the emulator would ask for before it starts.
 function missing(setting: string): never {
-  throw new Error(`${setting} is missing from functions/.env.`);
+  throw new Error(`${setting} is not set for this project.`);
 }
 
 async function connectToApns(): Promise<PushSender> {
