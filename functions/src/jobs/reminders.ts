@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { addDays, classDay } from '@/domain/classTime';
 import type { StudyAssignment } from '@/domain/documents/study';
@@ -11,21 +11,21 @@ import { learnersOf } from '../people/roster';
 import { attemptEach } from './attemptEach';
 import { untilFinished } from './untilFinished';
 
-async function remindClass(
-  db: Firestore,
-  { id, classId, title, dueOn }: StudyAssignment,
+async function remind(
+  learners: Query,
+  { id, title, dueOn }: StudyAssignment,
   teacherId: string,
 ): Promise<void> {
-  const [learners, submissions] = await Promise.all([
-    learnersOf(db, classId).get(),
-    db
-      .collection('submissions')
-      .where('assignmentId', '==', id)
-      .where('state', '==', 'submitted')
-      .get(),
-  ]);
+  const db = learners.firestore;
+  const found = readAll('users', await learners.get());
+  if (found.length === 0) return;
+  const submissions = await db
+    .collection('submissions')
+    .where('assignmentId', '==', id)
+    .where('state', '==', 'submitted')
+    .get();
   const submitted = new Set(readAll('submissions', submissions).map(({ userId }) => userId));
-  const unfinished = readAll('users', learners).filter((learner) => !submitted.has(learner.id));
+  const unfinished = found.filter((learner) => !submitted.has(learner.id));
 
   await attemptEach(unfinished, (learner) =>
     postReminder(db, learner, {
@@ -52,8 +52,14 @@ export async function postDueReminders(db: Firestore, now: Instant): Promise<voi
     const { id, classId, dueOn } = assignment;
     const schoolClass = readOne('classes', await db.collection('classes').doc(classId).get());
     if (!schoolClass || !isReminderDue(dueOn, now, schoolClass.timeZone)) return;
+
+    const { teacherId } = schoolClass;
+    const everyone = learnersOf(db, classId);
+    const newcomers = everyone.where('joinedOn', 'in', [addDays(dueOn, -1), dueOn]);
     await untilFinished(db, `reminder_${id}_${dueOn}`, () =>
-      remindClass(db, assignment, schoolClass.teacherId),
+      remind(everyone, assignment, teacherId),
     );
+    // They may have been linked since the class was reminded.
+    await remind(newcomers, assignment, teacherId);
   });
 }
