@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useUnsubmittedAssignments } from '@/app/assignments/useUnsubmittedAssignments';
 import { useClasses } from '@/contexts/classes';
 import { useServices } from '@/contexts/services';
-import { useUser } from '@/contexts/session';
+import { useSession, useUser } from '@/contexts/session';
 import { reminderAt } from '@/domain/study/reminderTime';
+import { scheduleReminders } from '@/services/reminders';
 import type { LocalReminder } from '@/services/types';
 
 import { usePushPermission } from './usePushPermission';
@@ -44,7 +45,10 @@ function AssignmentReminders(): ReactElement | null {
 
 function Scheduled({ reminders }: { reminders: LocalReminder[] }): null {
   const { push, reportError } = useServices();
-  const schedule = useEffectEvent(() => void push.setReminders(reminders).catch(reportError));
+  const { storage } = useSession();
+  const schedule = useEffectEvent(() => {
+    scheduleReminders(push, storage, reminders).catch(reportError);
+  });
   const contents = JSON.stringify(reminders);
   useEffect(() => schedule(), [contents]);
   return null;
