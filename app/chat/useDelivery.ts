@@ -39,7 +39,7 @@ export function useDelivery(message: UnsentMessage): Delivery {
 
   const discard = useTask(async () => {
     const question = { ...t('chat.discard', { returnObjects: true }), destructive: true };
-    if (await askToConfirm(question)) await chatOutbox.remove(message);
+    if (await askToConfirm(question)) await chatOutbox.discard(message.clientId);
   });
 
   return {

@@ -6,7 +6,12 @@ import { NoConnectionError } from '../errors';
 import { openStorage } from '../storage';
 import { ChatOutbox } from './chatOutbox';
 
-const photo = { uri: 'file:///cache/photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg', bytes: 5 };
+const photo = {
+  uri: 'file:///cache/photo.jpg',
+  name: 'photo.jpg',
+  mimeType: 'image/jpeg',
+  bytes: 5,
+};
 const never = () => new Promise(() => {});
 const settle = () => jest.advanceTimersByTimeAsync(1000);
 
@@ -114,4 +119,43 @@ test('a retry does not upload the picture again', async () => {
 
   expect(server.messages).toMatchObject([{ imageUrl: 'elif/photo' }]);
   expect(upload).toHaveBeenCalledTimes(1);
+});
+
+async function discardOffline(outbox, server) {
+  server.has.mockRejectedValueOnce(new NoConnectionError());
+  await outbox.discard(outbox.state.getState().unsent[0].clientId);
+}
+
+test('the uploaded picture of a message discarded offline is removed later', async () => {
+  const server = aServer();
+  server.add.mockRejectedValueOnce(new Error('refused'));
+  const media = { upload: async () => 'elif/photo', discard: jest.fn() };
+  const outbox = await anOutbox(server, { media });
+  void outbox.add('thread', '', photo);
+  await settle();
+  await discardOffline(outbox, server);
+
+  await (await anOutbox(server, { media })).sendNow();
+  await settle();
+
+  expect(media.discard).toHaveBeenCalledWith(['elif/photo']);
+  expect(server.messages).toEqual([]);
+});
+
+test('a discarded message that had arrived after all keeps its picture', async () => {
+  const server = aServer();
+  server.add.mockImplementationOnce((message) => {
+    server.messages.push(message);
+    return never();
+  });
+  const media = { upload: async () => 'elif/photo', discard: jest.fn() };
+  void (await anOutbox(server, { media })).add('thread', '', photo);
+  await settle();
+  const restarted = await anOutbox(server, { media });
+  await discardOffline(restarted, server);
+
+  await restarted.sendNow();
+  await settle();
+
+  expect(media.discard).not.toHaveBeenCalled();
 });

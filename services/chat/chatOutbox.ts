@@ -32,7 +32,7 @@ export class ChatOutbox {
   private closed = false;
 
   constructor(private readonly parts: Parts) {
-    const unsent = loadUnsent(parts.storage);
+    const unsent = loadUnsent(parts.storage).filter(({ discarded }) => !discarded);
     this.state = createStore<State>(() => ({ unsent, byThread: {} }));
     this.lastPosition = unsent.at(-1)?.position ?? 0;
   }
@@ -47,6 +47,7 @@ export class ChatOutbox {
 
   /** It never rejects: a thread's failure is in `state`. */
   async sendNow(): Promise<void> {
+    this.removeDiscarded().catch(this.parts.reportError);
     const threadIds = new Set(this.state.getState().unsent.map(({ threadId }) => threadId));
     await Promise.all([...threadIds].map((threadId) => this.sendThread(threadId)));
   }
@@ -55,17 +56,18 @@ export class ChatOutbox {
     return picture && { ...picture, uri: await this.parts.files.heldUri(clientId) };
   }
 
-  /** Takes the message and its picture off this phone. */
-  async remove(message: UnsentMessage): Promise<void> {
-    this.state.setState(({ unsent }) => ({
-      unsent: unsent.filter(({ clientId }) => clientId !== message.clientId),
-    }));
-    await removeUnsent(this.parts.storage, message);
-    if (message.picture) await this.parts.files.drop(message.clientId);
+  async discard(clientId: string): Promise<void> {
+    const message = this.state.getState().unsent.find((found) => found.clientId === clientId);
+    if (!message) return;
+    if (!message.imageUrl) return this.remove(message);
+
+    this.unlist(message);
+    await storeUnsent(this.parts.storage, { ...message, discarded: true });
+    this.removeDiscarded().catch(this.parts.reportError);
   }
 
   async clear(): Promise<void> {
-    await Promise.all(this.state.getState().unsent.map((message) => this.remove(message)));
+    await Promise.all(loadUnsent(this.parts.storage).map((message) => this.remove(message)));
   }
 
   close(): void {
@@ -125,6 +127,28 @@ export class ChatOutbox {
       });
     }
     await this.remove(message);
+  }
+
+  /** It needs a signal, which is seldom there at the moment of discarding. */
+  private async removeDiscarded(): Promise<void> {
+    const { media, server, storage } = this.parts;
+    for (const message of loadUnsent(storage).filter(({ discarded }) => discarded)) {
+      if (!(await server.has(message))) media.discard([message.imageUrl]);
+      await this.remove(message);
+    }
+  }
+
+  /** Takes the message and its picture off this phone. */
+  private async remove(message: UnsentMessage): Promise<void> {
+    this.unlist(message);
+    await removeUnsent(this.parts.storage, message);
+    if (message.picture) await this.parts.files.drop(message.clientId);
+  }
+
+  private unlist(message: UnsentMessage): void {
+    this.state.setState(({ unsent }) => ({
+      unsent: unsent.filter(({ clientId }) => clientId !== message.clientId),
+    }));
   }
 
   private nextIn(threadId: string): UnsentMessage | undefined {

@@ -12,6 +12,8 @@ const unsentSchema = messageSchema
     position: z.number(),
     /** Its file is held under the client id. `imageUrl` is null until it has been uploaded. */
     picture: z.object({ name: z.string(), mimeType: z.string(), bytes: z.number() }).nullable(),
+    /** Its writer has given it up, and its uploaded picture is still to be removed. */
+    discarded: z.boolean().optional(),
   });
 export type UnsentMessage = z.infer<typeof unsentSchema>;
 
