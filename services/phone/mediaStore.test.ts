@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import { deleteObject, uploadBytesResumable } from 'firebase/storage';
 
+import { NoConnectionError } from '../errors';
 import { createMediaStore } from './mediaStore';
 
 jest.mock('./openBlob', () => ({ openBlob: async () => 'blob' }));
@@ -11,6 +12,7 @@ jest.mock('firebase/storage', () => ({
 }));
 
 beforeEach(() => jest.resetAllMocks());
+afterEach(() => jest.useRealTimers());
 
 const store = createMediaStore({});
 const file = { uri: 'file:///clip.m4a', name: 'clip.m4a', mimeType: 'audio/mp4', bytes: 200 };
@@ -58,6 +60,19 @@ test('an upload cancelled beforehand sends nothing', async () => {
     'cancelled',
   );
   expect(uploadBytesResumable).not.toHaveBeenCalled();
+});
+
+test('an upload that goes unanswered is given up as a lost connection', async () => {
+  jest.useFakeTimers();
+  const task = Object.assign(new Promise(() => {}), { cancel: jest.fn(), on: jest.fn() });
+  uploadBytesResumable.mockReturnValue(task);
+  const failed = jest.fn();
+
+  store.upload(file, 'uid/clip').catch(failed);
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(failed).toHaveBeenCalledWith(expect.any(NoConnectionError));
+  expect(task.cancel).toHaveBeenCalled();
 });
 
 test('removing a file that is already gone succeeds', async () => {

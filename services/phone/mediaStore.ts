@@ -5,8 +5,10 @@ import {
   getDownloadURL,
   ref,
   uploadBytesResumable,
+  type UploadTask,
 } from 'firebase/storage';
 
+import { NoConnectionError } from '../errors';
 import type { LocalFile, MediaStore, UploadOptions } from '../types';
 import { openBlob } from './openBlob';
 
@@ -19,6 +21,29 @@ const CACHE_FOR_GOOD = 'private, max-age=31536000, immutable';
 
 function isAlreadyGone(error: unknown): boolean {
   return error instanceof FirebaseError && error.code === 'storage/object-not-found';
+}
+
+/** The SDK retries a request that fails, but waits for ever on one that goes unanswered. */
+function unlessStalled(task: UploadTask): Promise<unknown> {
+  const startedAt = Date.now();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  return new Promise((resolve, reject) => {
+    function giveUp(): void {
+      reject(new NoConnectionError());
+      task.cancel();
+    }
+
+    // Progress is reported a piece at a time, and each piece is as large as all before it.
+    function waitForNextPiece(): void {
+      clearTimeout(timer);
+      timer = setTimeout(giveUp, UPLOAD_PATIENCE_MS + 2 * (Date.now() - startedAt));
+    }
+
+    waitForNextPiece();
+    task.on('state_changed', waitForNextPiece);
+    task.then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
 }
 
 export function createMediaStore(storage: FirebaseStorage): MediaStore {
@@ -39,7 +64,7 @@ export function createMediaStore(storage: FirebaseStorage): MediaStore {
       });
       task.on('state_changed', (sent) => onProgress?.(sent.bytesTransferred / sent.totalBytes));
       signal?.addEventListener('abort', () => task.cancel());
-      await task;
+      await unlessStalled(task);
     },
 
     async remove(path: string): Promise<void> {
