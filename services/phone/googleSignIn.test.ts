@@ -1,8 +1,12 @@
 import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
 import { signInWithCredential } from 'firebase/auth';
 
+import { PATIENCE_MS } from '../connection';
+import { NoConnectionError } from '../errors';
 import { signInWithGoogle } from './googleSignIn';
 
+jest.mock('react-native', () => ({}));
+jest.mock('@react-native-community/netinfo', () => ({}));
 jest.mock('expo-application', () => ({ applicationId: 'app.sayfa.course' }));
 jest.mock('expo-auth-session', () => ({
   AuthRequest: jest.fn(),
@@ -15,6 +19,7 @@ jest.mock('firebase/auth', () => ({
 }));
 
 beforeEach(() => jest.resetAllMocks());
+afterEach(() => jest.useRealTimers());
 
 function googleAnswers(result) {
   AuthRequest.mockReturnValue({ codeVerifier: 'verifier', promptAsync: async () => result });
@@ -57,4 +62,16 @@ test('a failed exchange is an error', async () => {
   googleAnswers({ type: 'success', params: { code: 'code' } });
   exchangeCodeAsync.mockRejectedValue(new Error('offline'));
   await expect(signInWithGoogle('auth', 'client')).rejects.toThrow('offline');
+});
+
+test('an exchange that goes unanswered is an error', async () => {
+  jest.useFakeTimers();
+  googleAnswers({ type: 'success', params: { code: 'code' } });
+  exchangeCodeAsync.mockReturnValue(new Promise(() => {}));
+  const failed = jest.fn();
+
+  signInWithGoogle('auth', 'client').catch(failed);
+  await jest.advanceTimersByTimeAsync(PATIENCE_MS);
+
+  expect(failed).toHaveBeenCalledWith(expect.any(NoConnectionError));
 });

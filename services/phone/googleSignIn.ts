@@ -2,6 +2,8 @@ import { applicationId } from 'expo-application';
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import { type Auth, GoogleAuthProvider, signInWithCredential } from 'firebase/auth';
 
+import { withPatience } from '../connection';
+
 const GOOGLE = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
   tokenEndpoint: 'https://oauth2.googleapis.com/token',
@@ -30,9 +32,10 @@ export async function signInWithGoogle(auth: Auth, clientId: string): Promise<vo
   const code = await askForCode(request);
   if (!code) return;
 
-  const { idToken } = await exchangeCodeAsync(
+  const exchange = exchangeCodeAsync(
     { clientId, redirectUri, code, extraParams: { code_verifier: request.codeVerifier ?? '' } },
     GOOGLE,
   );
+  const { idToken } = await withPatience(exchange);
   await signInWithCredential(auth, GoogleAuthProvider.credential(idToken));
 }
