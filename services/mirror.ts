@@ -5,7 +5,10 @@ import type { DocumentOf, MirroredName } from '@/domain/collections';
 import type { Database } from './database';
 import type { Storage } from './storage';
 
-/** Field values to match; a list matches any of its values. */
+/**
+ * Field values to match; a list matches any of its values. A document must never stop matching,
+ * or the phone would keep it as it last was.
+ */
 export type Filters = Record<string, string | string[]>;
 
 type Cursor = { seconds: number; nanoseconds: number };

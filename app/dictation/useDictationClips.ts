@@ -1,13 +1,12 @@
-import { useUser } from '@/contexts/session';
 import type { ActionOf } from '@/domain/actions';
 import type { ClipProgress } from '@/domain/clips/progress';
 import { gradeDictationItem } from '@/domain/dictation/gradeDictation';
 import type { DictationItem } from '@/domain/documents/practice';
 import type { Loadable } from '@/hooks/loadable';
-import { useMirror } from '@/hooks/useMirror';
 import { useWaitingActions } from '@/hooks/useOutbox';
 
 import { useClipProgress } from '../clips/useClipProgress';
+import { useLevelItems } from '../clips/useLevelItems';
 
 export type DictationClip = ClipProgress<DictationItem>;
 
@@ -16,6 +15,6 @@ function accuracyOf(item: DictationItem, { typed }: ActionOf<'dictation'>): numb
 }
 
 export function useDictationClips(): Loadable<DictationClip[]> {
-  const items = useMirror('dictationItems', { level: useUser().level });
+  const items = useLevelItems('dictationItems');
   return useClipProgress(items, useWaitingActions('dictation'), accuracyOf);
 }

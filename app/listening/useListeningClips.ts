@@ -1,13 +1,12 @@
-import { useUser } from '@/contexts/session';
 import type { ActionOf } from '@/domain/actions';
 import type { ClipProgress } from '@/domain/clips/progress';
 import { gradeListening } from '@/domain/listening/gradeListening';
 import type { ListeningItem } from '@/domain/documents/practice';
 import type { Loadable } from '@/hooks/loadable';
-import { useMirror } from '@/hooks/useMirror';
 import { useWaitingActions } from '@/hooks/useOutbox';
 
 import { useClipProgress } from '../clips/useClipProgress';
+import { useLevelItems } from '../clips/useLevelItems';
 
 export type ListeningClip = ClipProgress<ListeningItem>;
 
@@ -16,6 +15,6 @@ function accuracyOf(item: ListeningItem, { answers }: ActionOf<'listening'>): nu
 }
 
 export function useListeningClips(): Loadable<ListeningClip[]> {
-  const items = useMirror('listeningItems', { level: useUser().level });
+  const items = useLevelItems('listeningItems');
   return useClipProgress(items, useWaitingActions('listening'), accuracyOf);
 }
