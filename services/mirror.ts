@@ -71,8 +71,14 @@ export class Mirror<Name extends MirroredName> {
       cursor: newest ? { seconds: newest.seconds, nanoseconds: newest.nanoseconds } : null,
     };
 
-    await this.store(copy, known ? [...changedIds].map(shelfOf) : SHELVES);
+    await this.store(copy, known && this.isStored(known) ? [...changedIds].map(shelfOf) : SHELVES);
     return copy;
+  }
+
+  /** False when another update has been stored meanwhile, or the stored copy was dropped. */
+  private isStored({ cursor }: Copy<Name>): boolean {
+    const header = this.storage.readCache<Header>(this.key);
+    return JSON.stringify(header?.cursor) === JSON.stringify(cursor);
   }
 
   private changesSince(cursor: Cursor | null): QueryConstraint[] {
