@@ -7,6 +7,7 @@ import type { User } from '@/domain/documents/people';
 import type { Loadable } from '@/hooks/loadable';
 import { useLive } from '@/hooks/useLive';
 import { showToast } from '@/hooks/useToast';
+import { dropCacheOfClasses } from '@/services/staleCaches';
 
 import { ClassesProvider } from './ClassesProvider';
 import { Navigation } from './navigation/Navigation';
@@ -43,14 +44,17 @@ function AccountScreens(): ReactElement {
 
 /** Null until the person has given their name and level. */
 function useAccount(): Loadable<User | null> {
-  const { uid, outbox } = useSession();
+  const { uid, outbox, storage } = useSession();
   return useLive<User | null>(
     ['users', uid],
     (database, { next, error }) =>
       database.watchOne('users', uid, {
         error,
         next: (user) => {
-          if (user) outbox.noteBalance(user.coins);
+          if (user) {
+            outbox.noteBalance(user.coins);
+            void dropCacheOfClasses(storage, user.pastClassIds);
+          }
           next(user);
         },
       }),

@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 
 import type { Action } from '@/domain/actions';
 import type { SyncReply } from '@/domain/callables';
@@ -12,6 +13,7 @@ import { newId } from './newId';
 import { Outbox } from './outbox';
 import { catchUp, createQueryClient, type Sources } from './queries';
 import { type CallServer, connectServer } from './server';
+import { dropCacheOfOtherBuilds } from './staleCaches';
 import { openStorage } from './storage';
 import type { Services } from './types';
 
@@ -37,6 +39,7 @@ const RECORDS_OF_ACTION: Record<Action['kind'], MirroredName> = {
 export async function openSession(uid: string, services: Services): Promise<Session> {
   const { firebase, files, reportError } = services;
   const storage = await openStorage(`users/${uid}`, reportError);
+  await dropCacheOfOtherBuilds(storage, `${nativeApplicationVersion} (${nativeBuildVersion})`);
   const database = new Database(firebase.db, reportError);
   const sources = { storage, database, queryClient: createQueryClient(reportError) };
   const callServer = connectServer(firebase.functions);

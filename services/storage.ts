@@ -23,6 +23,7 @@ export type Storage = {
   remove: (keys: string[]) => Promise<void>;
   readCache: <Value>(key: string) => Value | undefined;
   writeCache: (values: Record<string, unknown>) => Promise<void>;
+  pruneCache: (isStale: (key: string) => boolean) => Promise<void>;
   /** Empties the cache, and keeps it empty until the storage is opened again. */
   dropCache: () => Promise<void>;
   clear: () => Promise<void>;
@@ -65,9 +66,13 @@ export async function openStorage(owner: string, reportError: ReportError): Prom
     await AsyncStorage.multiRemove(keys.map((key) => root + key));
   }
 
+  function pruneCache(isStale: (key: string) => boolean): Promise<void> {
+    return remove(keysUnder(CACHE).filter(isStale)).catch(reportError);
+  }
+
   async function dropCache(): Promise<void> {
     caching = false;
-    await remove(keysUnder(CACHE)).catch(reportError);
+    await pruneCache(() => true);
   }
 
   async function makeRoom(cause: unknown): Promise<void> {
@@ -114,6 +119,7 @@ export async function openStorage(owner: string, reportError: ReportError): Prom
     remove,
     readCache: (key) => read(CACHE + key),
     writeCache,
+    pruneCache,
     dropCache,
     clear,
   };
