@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import type { CollectionName } from '@/domain/collections';
+import { withPatience } from '@/services/connection';
 
 import { useShowError } from './useErrors';
 
@@ -22,13 +24,16 @@ export function useTask<Input = void, Result = void>(
   work: (input: Input) => Promise<Result>,
   { changes = [], onDone, onError }: TaskOptions<Result> = {},
 ): Task<Input> {
+  const { reportError } = useServices();
   const { queryClient } = useSession();
   const showError = useShowError();
   const running = useRef(false);
   const { mutate, isPending } = useMutation({
     mutationFn: work,
-    onSuccess: () =>
-      Promise.all(changes.map((name) => queryClient.invalidateQueries({ queryKey: [name] }))),
+    onSuccess: () => {
+      const refreshes = changes.map((name) => queryClient.invalidateQueries({ queryKey: [name] }));
+      return withPatience(Promise.all(refreshes)).catch(reportError);
+    },
     onError: (error) => (onError ?? showError)(error),
     onSettled: () => {
       running.current = false;

@@ -2,6 +2,7 @@ import { QueryCache, QueryClient, type UseQueryOptions } from '@tanstack/react-q
 
 import type { MirroredName } from '@/domain/collections';
 
+import { withPatience } from './connection';
 import type { Database } from './database';
 import { isConnectionError } from './errors';
 import { type Copy, type Filters, Mirror } from './mirror';
@@ -45,7 +46,7 @@ export function mirrorQuery<Name extends MirroredName>(
   };
 }
 
-/** Resolves once the mirror holds everything written before this call. */
+/** Resolves once the mirror holds everything written before this call. Rejects on a stall. */
 export async function catchUp(
   sources: Sources,
   name: MirroredName,
@@ -54,6 +55,8 @@ export async function catchUp(
   const { queryClient } = sources;
   const query = { ...mirrorQuery(sources, name, filters), staleTime: 0 };
   // A fetch under way may have been answered before the write, so it is only waited out.
-  if (queryClient.isFetching({ queryKey: query.queryKey })) await queryClient.prefetchQuery(query);
-  await queryClient.fetchQuery(query);
+  if (queryClient.isFetching({ queryKey: query.queryKey })) {
+    await withPatience(queryClient.prefetchQuery(query));
+  }
+  await withPatience(queryClient.fetchQuery(query));
 }

@@ -2,7 +2,7 @@ import { type Functions, httpsCallable } from 'firebase/functions';
 
 import type { CallableInput, CallableName, CallableReply } from '@/domain/callables';
 
-import { requireConnection } from './connection';
+import { requireConnection, withPatience } from './connection';
 
 export type CallServer = <Name extends CallableName>(
   name: Name,
@@ -14,9 +14,8 @@ const CALL_TIMEOUT_MS = 45_000;
 export function connectServer(functions: Functions): CallServer {
   return async <Name extends CallableName>(name: Name, input: CallableInput<Name>) => {
     requireConnection();
-    const call = httpsCallable<CallableInput<Name>, CallableReply<Name>>(functions, name, {
-      timeout: CALL_TIMEOUT_MS,
-    });
-    return (await call(input)).data;
+    const call = httpsCallable<CallableInput<Name>, CallableReply<Name>>(functions, name);
+    // The SDK's own time limit starts only once it has a sign-in token, which can take minutes.
+    return (await withPatience(call(input), CALL_TIMEOUT_MS)).data;
   };
 }
