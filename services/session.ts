@@ -24,6 +24,7 @@ export type Session = Sources & {
   outbox: Outbox;
   chatOutbox: ChatOutbox;
   media: Media;
+  signOut: () => Promise<void>;
   close: () => void;
 };
 
@@ -36,7 +37,11 @@ const RECORDS_OF_ACTION: Record<Action['kind'], MirroredName> = {
   draft: 'submissions',
 };
 
-export async function openSession(uid: string, services: Services): Promise<Session> {
+export async function openSession(
+  uid: string,
+  services: Services,
+  signOut: Session['signOut'],
+): Promise<Session> {
   const { firebase, files, reportError } = services;
   const storage = await openStorage(`users/${uid}`, reportError);
   await dropCacheOfOtherBuilds(storage, `${nativeApplicationVersion} (${nativeBuildVersion})`);
@@ -74,5 +79,5 @@ export async function openSession(uid: string, services: Services): Promise<Sess
     sources.queryClient.clear();
   }
 
-  return { ...sources, uid, callServer, outbox, chatOutbox, media, close };
+  return { ...sources, uid, callServer, outbox, chatOutbox, media, signOut, close };
 }

@@ -1,11 +1,13 @@
-import { onAuthStateChanged } from 'firebase/auth';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore, type StoreApi } from 'zustand';
 
+import { clearUpAfter } from './clearUpAfter';
 import { openSession, type Session } from './session';
 import type { Storage } from './storage';
 import type { Services } from './types';
 
 const LAST_UID = 'signedInAs';
+const SIGNING_OUT = 'signingOut';
 
 export type SessionState =
   | { status: 'starting' }
@@ -25,7 +27,9 @@ export function followSignIn(
   services: Services,
   phoneStorage: Storage,
 ): () => void {
+  const { firebase, mediaCache, reportError } = services;
   let current: { uid: string | null } | null = null;
+  let opening: Promise<Session> | null = null;
 
   function moveTo(next: SessionState): void {
     const previous = store.getState();
@@ -37,12 +41,14 @@ export function followSignIn(
     if (current?.uid === uid) return;
     const turn = { uid };
     current = turn;
-    phoneStorage.write(LAST_UID, uid).catch(services.reportError);
-    if (!uid) return moveTo({ status: 'signedOut' });
+    phoneStorage.write(LAST_UID, uid).catch(reportError);
+    opening?.then((previous) => clearUpAfter(previous, mediaCache)).catch(reportError);
+    opening = uid ? openSession(uid, services, leave) : null;
+    if (!opening) return moveTo({ status: 'signedOut' });
 
     moveTo({ status: 'starting' });
     try {
-      const session = await openSession(uid, services);
+      const session = await opening;
       if (current === turn) moveTo({ status: 'signedIn', session });
       else session.close();
     } catch (error) {
@@ -50,10 +56,24 @@ export function followSignIn(
     }
   }
 
-  // Firebase asks its server before it says who is signed in, which takes a minute on a stalled signal.
+  function followFirebase(): void {
+    if (!phoneStorage.read(SIGNING_OUT)) void become(firebase.auth.currentUser?.uid ?? null);
+  }
+
+  async function leave(): Promise<void> {
+    await phoneStorage.write(SIGNING_OUT, true).catch(reportError);
+    await become(null);
+    await signOut(firebase.auth);
+    await phoneStorage.remove([SIGNING_OUT]);
+    followFirebase();
+  }
+
+  // Firebase asks its server before it says who is signed in or lets them sign out. That takes
+  // a minute on a stalled signal, so the phone keeps its own note of both.
   const lastUid = phoneStorage.read(LAST_UID);
-  if (typeof lastUid === 'string') void become(lastUid);
-  const stop = onAuthStateChanged(services.firebase.auth, (user) => void become(user?.uid ?? null));
+  if (phoneStorage.read(SIGNING_OUT)) leave().catch(reportError);
+  else if (typeof lastUid === 'string') void become(lastUid);
+  const stop = onAuthStateChanged(firebase.auth, followFirebase);
 
   return () => {
     stop();

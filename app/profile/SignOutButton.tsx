@@ -1,4 +1,3 @@
-import { signOut } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,25 +6,21 @@ import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { askToConfirm } from '@/hooks/useConfirmation';
 import { useTask } from '@/hooks/useTask';
+import { DELETION_REQUESTED } from '@/services/clearUpAfter';
 
 import { useReleasePush } from '../notifications/useReleasePush';
-import { DELETION_REQUESTED } from './AccountDeletion';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const { firebase, mediaCache, reportError } = useServices();
-  const { outbox, chatOutbox, storage } = useSession();
+  const { reportError } = useServices();
+  const { outbox, chatOutbox, storage, signOut } = useSession();
   const releasePush = useReleasePush();
 
   const leave = useTask(async () => {
-    await Promise.all([
-      releasePush(),
-      storage.dropCache(),
-      mediaCache.clear().catch(reportError),
-      // A deletion that never reached the server must not take the unsent work with it now.
-      storage.remove([DELETION_REQUESTED]).catch(reportError),
-    ]);
-    await signOut(firebase.auth);
+    await releasePush();
+    // A deletion that never reached the server must not take the unsent work with it now.
+    await storage.remove([DELETION_REQUESTED]).catch(reportError);
+    await signOut();
   });
 
   async function ask(): Promise<void> {
