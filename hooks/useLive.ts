@@ -10,6 +10,8 @@ import type { Loadable } from './loadable';
 import { cacheKeyOf, type DataKey, type KeepOption } from './useFetched';
 import { useOnline } from './useOnline';
 
+const RETRY_MS = 30_000;
+
 type Watch<Data> = (database: Database, watcher: Watcher<Data>) => (() => void) | void;
 
 /** A query that the server keeps up to date for as long as the caller is mounted. */
@@ -34,20 +36,30 @@ export function useLive<Data>(
   useEffect(() => {
     // With no signal a listener stays silent, which would leave a first load waiting for ever.
     const patience = setTimeout(() => setError(new NoConnectionError()), PATIENCE_MS);
-    const stop = startWatching({
-      next: (value) => {
-        clearTimeout(patience);
-        setError(null);
-        queryClient.setQueryData([cacheKey], value);
-        if (keep) void storage.writeCache({ [cacheKey]: value });
-      },
-      error: (failure) => {
-        clearTimeout(patience);
-        setError(failure);
-      },
-    });
+    let stop: ReturnType<Watch<Data>>;
+    let retry: ReturnType<typeof setTimeout> | undefined;
+
+    function listen(): void {
+      stop = startWatching({
+        next: (value) => {
+          clearTimeout(patience);
+          setError(null);
+          queryClient.setQueryData([cacheKey], value);
+          if (keep) void storage.writeCache({ [cacheKey]: value });
+        },
+        error: (failure) => {
+          clearTimeout(patience);
+          setError(failure);
+          // An error ends a listener for good, and no retry button shows while there is data.
+          retry = setTimeout(listen, RETRY_MS);
+        },
+      });
+    }
+
+    listen();
     return () => {
       clearTimeout(patience);
+      clearTimeout(retry);
       stop?.();
       setError(null);
     };
