@@ -1,10 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppToast, Confirmation } from '@/components/ui';
 import { ServicesContext } from '@/contexts/services';
+import { useTheme } from '@/hooks/useTheme';
 import { watchConnection } from '@/services/connection';
 import { isExpectedError } from '@/services/errors';
 import type { Services } from '@/services/types';
@@ -22,6 +24,12 @@ function withoutEverydayReports(services: Services): Services {
 export function App(props: { services: Services }): ReactElement {
   const services = useMemo(() => withoutEverydayReports(props.services), [props.services]);
   useEffect(() => watchConnection(services), [services]);
+
+  // The native view behind the screens shows before the first frame, and as a video turns.
+  const [, background] = useTheme().page;
+  useEffect(() => {
+    setBackgroundColorAsync(background).catch(services.reportError);
+  }, [background, services]);
 
   return (
     <GestureHandlerRootView>

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
@@ -21,9 +22,11 @@ export function Startup(): ReactElement {
   const state = useStore(sessionStore);
 
   useEffect(() => {
+    // An icon takes up no room until its font is there, so the first screen would jump.
+    const iconsLoaded = Ionicons.loadFont().catch(services.reportError);
     openStorage('phone', services.reportError)
       .then(async (opened) => {
-        await restoreLanguage(opened);
+        await Promise.all([restoreLanguage(opened), iconsLoaded]);
         setPhoneStorage(opened);
       })
       .catch((error: unknown) => sessionStore.setState({ status: 'failed', error }, true));
