@@ -46,19 +46,24 @@ export function ScoreCard({ round }: { round: Round }): ReactElement {
             <Text tone="muted">{score}</Text>
           </Column>
         </Row>
-        <Row wrap>
-          <CoinReward coins={coins} />
-          {coins > pending && (
-            <Badge
-              tone="right"
-              icon="checkmark-circle"
-              label={t('wordGame.summary.confirmed', { coins: coins - pending })}
-            />
-          )}
-          {pending > 0 && (
-            <Badge icon="time-outline" label={t('wordGame.summary.pending', { coins: pending })} />
-          )}
-        </Row>
+        {coins > 0 && (
+          <Row wrap>
+            <CoinReward coins={coins} />
+            {coins > pending && (
+              <Badge
+                tone="right"
+                icon="checkmark-circle"
+                label={t('wordGame.summary.confirmed', { coins: coins - pending })}
+              />
+            )}
+            {pending > 0 && (
+              <Badge
+                icon="time-outline"
+                label={t('wordGame.summary.pending', { coins: pending })}
+              />
+            )}
+          </Row>
+        )}
       </Card>
     </>
   );

@@ -14,6 +14,12 @@ const OPTIONS = [
   { name: 'distractors.2', column: 'distractor3' },
 ] as const;
 
+const WRAPPING_LINE = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  returnKeyType: 'done',
+} as const;
+
 export function SentenceFields({ control }: { control: EditorControl }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -29,6 +35,7 @@ export function SentenceFields({ control }: { control: EditorControl }): ReactEl
         name="text"
         label={t('sentences.fields.text')}
         hint={t('sentences.editor.textHint')}
+        {...WRAPPING_LINE}
         autoCorrect={false}
       />
       <Row gap="md" wrap style={styles.options}>
@@ -44,7 +51,12 @@ export function SentenceFields({ control }: { control: EditorControl }): ReactEl
           </View>
         ))}
       </Row>
-      <FormText control={control} name="meaningTr" label={t('sentences.fields.meaningTr')} />
+      <FormText
+        control={control}
+        name="meaningTr"
+        label={t('sentences.fields.meaningTr')}
+        {...WRAPPING_LINE}
+      />
       <FormPicture
         control={control}
         name="imageUrl"
