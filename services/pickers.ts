@@ -1,11 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { readAudioDuration } from './audio';
 import { checkFile } from './media';
-import type { LocalFile } from './types';
+import type { Files, LocalFile } from './types';
 
 const PHOTO_QUALITY = 0.7;
+const LONGEST_SIDE = 1600;
 
 /** Null when the person backs out. */
 export async function pickDocument(mimeTypes: string[]): Promise<LocalFile | null> {
@@ -15,21 +17,41 @@ export async function pickDocument(mimeTypes: string[]): Promise<LocalFile | nul
   return { uri, name, mimeType, bytes: size };
 }
 
-/** Null when the person backs out. It rejects a file that could not be uploaded. */
-export async function pickFromGallery(kind: 'image' | 'video'): Promise<LocalFile | null> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: [`${kind}s`],
-    quality: PHOTO_QUALITY,
-  });
-  const picked = assets?.[0];
-  if (!picked) return null;
-  const file = {
-    uri: picked.uri,
-    name: picked.fileName ?? kind,
-    mimeType: picked.mimeType ?? (kind === 'image' ? 'image/jpeg' : 'video/mp4'),
-    bytes: picked.fileSize ?? 0,
+function fileOf(picked: ImagePickerAsset, usualMimeType: string): LocalFile {
+  const { uri, fileName, mimeType, fileSize } = picked;
+  return {
+    uri,
+    name: fileName ?? usualMimeType.replace('/', '.'),
+    mimeType: mimeType ?? usualMimeType,
+    bytes: fileSize ?? 0,
   };
-  checkFile(file, kind);
+}
+
+/** A camera's photo is several megabytes, which every learner would fetch on their own data plan. */
+async function shrink({ uri, width, height, mimeType }: ImagePickerAsset): Promise<string> {
+  const size = width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE };
+  const image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
+  // JPEG would turn a transparent background black.
+  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  return (await image.saveAsync({ format, compress: PHOTO_QUALITY })).uri;
+}
+
+/** Null when the person backs out. It rejects a file that could not be uploaded. */
+export async function pickPicture(files: Pick<Files, 'describe'>): Promise<LocalFile | null> {
+  const [picked] = (await launchImageLibraryAsync({ quality: PHOTO_QUALITY })).assets ?? [];
+  if (!picked) return null;
+  const isLarge = Math.max(picked.width, picked.height) > LONGEST_SIDE;
+  const file = isLarge ? await files.describe(await shrink(picked)) : fileOf(picked, 'image/jpeg');
+  checkFile(file, 'image');
+  return file;
+}
+
+/** Null when the person backs out. It rejects a file that could not be uploaded. */
+export async function pickVideo(): Promise<LocalFile | null> {
+  const [picked] = (await launchImageLibraryAsync({ mediaTypes: ['videos'] })).assets ?? [];
+  if (!picked) return null;
+  const file = fileOf(picked, 'video/mp4');
+  checkFile(file, 'video');
   return file;
 }
 

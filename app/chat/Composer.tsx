@@ -6,21 +6,23 @@ import { z } from 'zod/v3';
 import { Picture } from '@/components/Picture';
 import { FieldError, IconButton, Input, Row, Text } from '@/components/ui';
 import { RADIUS, SIZE } from '@/constants/theme';
+import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { LIMITS } from '@/domain/limits';
 import { useShowError } from '@/hooks/useErrors';
 import { useStored } from '@/hooks/useStored';
 import { useTask } from '@/hooks/useTask';
-import { pickFromGallery } from '@/services/pickers';
+import { pickPicture } from '@/services/pickers';
 import type { LocalFile } from '@/services/types';
 
 export function Composer({ threadId }: { threadId: string }): ReactElement {
   const { t, i18n } = useTranslation();
+  const { files } = useServices();
   const { chatOutbox } = useSession();
   const showError = useShowError();
   const [typed, setTyped] = useStored(`chat/typed/${threadId}`, z.string(), '');
   const [picture, setPicture] = useState<LocalFile | null>(null);
-  const attach = useTask(() => pickFromGallery('image'), {
+  const attach = useTask(() => pickPicture(files), {
     onDone: (file) => file && setPicture(file),
   });
 

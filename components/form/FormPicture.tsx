@@ -3,8 +3,9 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useServices } from '@/contexts/services';
 import { useTask } from '@/hooks/useTask';
-import { pickFromGallery } from '@/services/pickers';
+import { pickPicture } from '@/services/pickers';
 
 import { Picture } from '../Picture';
 import { Button, Field, IconButton, Row } from '../ui';
@@ -17,8 +18,9 @@ export function FormPicture<Values extends FieldValues, Output>({
   hint,
 }: FormFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
+  const { files } = useServices();
   const { field, fieldState } = useController({ control, name });
-  const choose = useTask(() => pickFromGallery('image'), {
+  const choose = useTask(() => pickPicture(files), {
     onDone: (file) => file && field.onChange(file),
   });
   return (

@@ -8,7 +8,7 @@ import { LIMITS, MEGABYTE } from '@/domain/limits';
 import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import type { MediaSource } from '@/services/media';
-import { pickFromGallery } from '@/services/pickers';
+import { pickVideo } from '@/services/pickers';
 
 import type { LessonValues } from './lessonValues';
 import { LinkButton } from './LinkButton';
@@ -49,7 +49,7 @@ export function VideoField({ control, savedVideo, candidate, onCandidate }: Prop
     onCandidate(null);
   }
 
-  const choose = useTask(() => pickFromGallery('video'), { onDone: check });
+  const choose = useTask(pickVideo, { onDone: check });
 
   return (
     <Field
