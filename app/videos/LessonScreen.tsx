@@ -35,7 +35,7 @@ function OpenLesson({ row }: { row: VideoRow }): ReactElement {
       <Scroll>
         <Controls player={player} />
         {isLearner && <CompletionCard player={player} row={row} />}
-        <LessonNotes notes={row.lesson.notes} />
+        <LessonNotes lesson={row.lesson} />
       </Scroll>
     </Screen>
   );

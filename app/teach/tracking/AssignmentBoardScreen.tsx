@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/stack';
 import { MissingScreen } from '@/app/videos/MissingScreen';
 import { Button, Header, IconButton, Loaded, Screen } from '@/components/ui';
-import { useClasses } from '@/contexts/classes';
+import { useClass, useClasses } from '@/contexts/classes';
 import { useSession } from '@/contexts/session';
 import type { VideoAssignment } from '@/domain/documents/videos';
 import { type AssignedLesson, needsReminder } from '@/domain/videos/tracking';
@@ -44,7 +44,7 @@ function Board({ assignment, lesson }: AssignedLesson): ReactElement {
   return (
     <Screen
       header={
-        <Header title={lesson.title}>
+        <Header title={t('tracking.board')} subtitle={useClass().name}>
           <IconButton
             icon="create-outline"
             label={t('lessonEditor.assignment.edit')}
@@ -62,7 +62,9 @@ function Board({ assignment, lesson }: AssignedLesson): ReactElement {
       footer={toRemind > 0 && <RemindButton assignment={assignment} count={toRemind} />}
     >
       <Loaded from={board}>
-        {(rows) => <BoardList assignment={assignment} rows={rows} onRefresh={board.refetch} />}
+        {(rows) => (
+          <BoardList entry={{ assignment, lesson }} rows={rows} onRefresh={board.refetch} />
+        )}
       </Loaded>
     </Screen>
   );

@@ -2,41 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAssignmentDates } from '@/app/videos/useAssignmentDates';
-import {
-  Avatar,
-  Card,
-  Chips,
-  Column,
-  EmptyState,
-  List,
-  Row,
-  SearchField,
-  Tappable,
-  Text,
-} from '@/components/ui';
-import { useClass } from '@/contexts/classes';
-import type { VideoAssignment } from '@/domain/documents/videos';
+import { Avatar, Chips, EmptyState, List, SearchField, Tappable } from '@/components/ui';
 import { searchFor } from '@/domain/names';
 import {
+  type AssignedLesson,
   BOARD_FILTERS,
   type BoardFilter,
-  completionOf,
   passesBoardFilter,
   type TrackingRow,
 } from '@/domain/videos/tracking';
 import { useDates } from '@/hooks/useDates';
 
-import { CompletionRing } from './CompletionRing';
+import { BoardSummary } from './BoardSummary';
 import { StandingRow } from './StandingRow';
 
-type Board = { assignment: VideoAssignment; rows: TrackingRow[] };
+type Props = { entry: AssignedLesson; rows: TrackingRow[]; onRefresh: () => Promise<unknown> };
 
-export function BoardList({
-  assignment,
-  rows,
-  onRefresh,
-}: Board & { onRefresh: () => Promise<unknown> }): ReactElement {
+export function BoardList({ entry, rows, onRefresh }: Props): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<BoardFilter>('all');
   const [typed, setTyped] = useState('');
@@ -55,7 +37,7 @@ export function BoardList({
       header={
         <>
           {/* While the teacher types, the matches need the room above the keyboard. */}
-          {typed === '' && <Summary assignment={assignment} rows={rows} />}
+          {typed === '' && <BoardSummary {...entry} rows={rows} />}
           <SearchField label={t('tracking.search')} value={typed} onChange={setTyped} />
           <Chips choices={filters} value={filter} onChange={setFilter} />
         </>
@@ -73,28 +55,6 @@ export function BoardList({
       }
       onRefresh={onRefresh}
     />
-  );
-}
-
-function Summary({ assignment, rows }: Board): ReactElement {
-  const { t } = useTranslation();
-  const datesOf = useAssignmentDates();
-  const completion = completionOf(rows);
-  return (
-    <Card>
-      <Row gap="lg">
-        <CompletionRing size="medium" completion={completion} />
-        <Column gap="none" fill>
-          <Text variant="heading">{t('tracking.haveWatched', { count: completion.watched })}</Text>
-          <Text tone="muted" numberOfLines={1}>
-            {useClass().name}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {datesOf(assignment)}
-          </Text>
-        </Column>
-      </Row>
-    </Card>
   );
 }
 
