@@ -52,14 +52,15 @@ export function StandingRow({ row, title, caption, leading }: Props): ReactEleme
 }
 
 function LastPlayed({
-  row: { progress, watched, percent },
+  row: { progress, watched, percent, standing },
 }: {
   row: TrackingRow;
 }): ReactElement | null {
   const { t } = useTranslation();
   const { dayOf, relative } = useDates();
   const at = progress?.completedAt ?? progress?.lastWatchedAt;
-  if (!at) return null;
+  // A seek alone stores a time too.
+  if (!at || standing === 'notStarted') return null;
   const day = relative(dayOf(at));
   return (
     <Text variant="caption" tone="muted">
