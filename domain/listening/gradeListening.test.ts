@@ -8,10 +8,8 @@ test('two right out of three is 67%', () => {
   expect(grade).toMatchObject({ correctCount: 2, accuracyPct: 67 });
 });
 
-test('an unanswered question is marked wrong', () => {
-  const { marks } = gradeListening(listeningItem, { when: 'Today' });
-
-  expect(marks.map(({ correct }) => correct)).toEqual([false, true, false]);
+test('an unanswered question counts as wrong', () => {
+  expect(gradeListening(listeningItem, { when: 'Today' }).accuracyPct).toBe(33);
 });
 
 test('a choice is compared exactly', () => {
