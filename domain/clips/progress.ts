@@ -32,6 +32,10 @@ export function isPass(accuracyPct: number): boolean {
 }
 
 /** Oldest clip first, so that a new one never renumbers the others. */
+export function inListOrder<Item extends Clip>(items: Item[]): Item[] {
+  return [...items].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+}
+
 export function progressOfClips<Item extends Clip>(
   items: Item[],
   results: PracticeResult[],
@@ -40,7 +44,7 @@ export function progressOfClips<Item extends Clip>(
   // For a moment, a result is both in the outbox and among the server's.
   const distinct = [...new Map(results.map((result) => [result.id, result])).values()];
   const attemptsByItem = groupBy(newestFirst(distinct), ({ itemId }) => itemId);
-  const inOrder = [...items].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+  const inOrder = inListOrder(items);
 
   return inOrder.map((item, index) => {
     const attempts = attemptsByItem.get(item.id) ?? [];

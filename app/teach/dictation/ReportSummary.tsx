@@ -8,18 +8,22 @@ import type { ClassReport } from '@/domain/dictation/reports';
 import type { DictationItem } from '@/domain/documents/practice';
 import { useClipPlayer } from '@/hooks/useClipPlayer';
 
+import { useClipNumber } from './useClipNumber';
+
 type Props = { item: DictationItem; report: ClassReport };
 
 export function ReportSummary({ item, report }: Props): ReactElement {
   const { t } = useTranslation();
   const player = useClipPlayer();
   const schoolClass = useClass();
+  const number = useClipNumber(item);
+  const title = number === null ? t('common.media.listen') : t('dictation.clip', { number });
   const { learners, triedCount, averagePct } = report;
   return (
     <>
       <Card>
         <Text selectable>{item.transcript}</Text>
-        <ClipBar player={player} source={item.audioUrl} title={t('common.media.listen')} />
+        <ClipBar player={player} source={item.audioUrl} title={title} />
       </Card>
       <Card padding="md">
         <Row gap="md">
