@@ -15,12 +15,12 @@ export function BoardSummary({ assignment, lesson, rows }: Props): ReactElement 
   const completion = completionOf(rows);
   const latecomers = rows.length - completion.total;
   return (
-    <Card>
+    <Card gap="sm">
+      <Text variant="heading">{lesson.title}</Text>
       <Row gap="lg">
         <CompletionRing size="medium" completion={completion} />
         <Column gap="none" fill>
-          <Text variant="heading">{t('tracking.haveWatched', { count: completion.watched })}</Text>
-          <Text>{lesson.title}</Text>
+          <Text variant="strong">{t('tracking.haveWatched', { count: completion.watched })}</Text>
           <Text variant="caption" tone="muted">
             {datesOf(assignment)}
           </Text>
