@@ -30,7 +30,7 @@ export function SeekBar({ player }: { player: LessonPlayer }): ReactElement {
 
   return (
     <Row
-      gap="none"
+      gap="xs"
       accessible
       role="slider"
       aria-label={t('videos.player.position')}
