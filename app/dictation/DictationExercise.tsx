@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, Scroll } from '@/components/ui';
+import { Button, FieldError, Screen, Scroll } from '@/components/ui';
 import {
   dictationDraftSchema,
   draftAfterPlay,
@@ -49,7 +49,14 @@ export function DictationExercise({ clip, onChecked }: Props): ReactElement {
   return (
     <Screen
       header={<ClipHeader title={t('dictation.title')} clip={clip} />}
-      footer={<Button label={t('clips.check')} disabled={tooEarly || tooLong} onPress={check} />}
+      footer={
+        <>
+          {tooLong && (
+            <FieldError text={t('errors.field.tooLong', { limit: LIMITS.typedCharacters })} />
+          )}
+          <Button label={t('clips.check')} disabled={tooEarly || tooLong} onPress={check} />
+        </>
+      }
     >
       <CountedPlayer
         clip={clip}
@@ -59,7 +66,7 @@ export function DictationExercise({ clip, onChecked }: Props): ReactElement {
       <Scroll>
         <TypingBox
           value={typed}
-          tooLong={tooLong}
+          invalid={tooLong}
           onChange={(text) => setDraft({ ...draft, typed: text })}
         />
         {/* Earlier attempts show the transcript, so they are put away once this one has begun. */}

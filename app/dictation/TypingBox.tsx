@@ -5,16 +5,14 @@ import { StyleSheet } from 'react-native';
 import { NO_SPELLING_HELP } from '@/components/noSpellingHelp';
 import { Field, Input } from '@/components/ui';
 import { TYPE } from '@/constants/theme';
-import { LIMITS } from '@/domain/limits';
 
-type Props = { value: string; tooLong: boolean; onChange: (text: string) => void };
+type Props = { value: string; invalid: boolean; onChange: (text: string) => void };
 
-export function TypingBox({ value, tooLong, onChange }: Props): ReactElement {
+export function TypingBox({ value, invalid, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const label = t('dictation.typeHere');
-  const error = tooLong ? t('errors.field.tooLong', { limit: LIMITS.typedCharacters }) : undefined;
   return (
-    <Field label={label} hint={t('dictation.typeHint')} error={error}>
+    <Field label={label} hint={t('dictation.typeHint')}>
       <Input
         {...NO_SPELLING_HELP}
         multiline
@@ -22,7 +20,7 @@ export function TypingBox({ value, tooLong, onChange }: Props): ReactElement {
         submitBehavior="blurAndSubmit"
         label={label}
         value={value}
-        invalid={tooLong}
+        invalid={invalid}
         onChangeText={onChange}
         style={styles.box}
       />

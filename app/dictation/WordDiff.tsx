@@ -48,7 +48,7 @@ function WrongWord({ text, typed }: { text: string; typed: string }): ReactEleme
       <Text style={[styles.word, styles.wrong]}>
         {letters ? <Letters runs={letters.expected} variant="heading" /> : text}
       </Text>
-      <Text variant="caption" tone="wrong" style={styles.struck}>
+      <Text variant="caption" tone="wrong" numberOfLines={2} style={styles.struck}>
         {letters ? <Letters runs={letters.typed} variant="label" /> : typed}
       </Text>
     </View>
@@ -97,7 +97,7 @@ function ExtraWord({ text }: { text: string }): ReactElement {
   const note = t('dictation.marks.extra');
   return (
     <View accessible aria-label={`${text}: ${note}`} style={styles.mistake}>
-      <Text tone="muted" style={[styles.word, styles.struck]}>
+      <Text tone="muted" numberOfLines={2} style={[styles.word, styles.struck]}>
         {text}
       </Text>
       <Text variant="caption" tone="muted">
