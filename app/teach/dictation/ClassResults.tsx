@@ -8,6 +8,7 @@ import type { DictationItem } from '@/domain/documents/practice';
 
 import { LearnerResultRow } from './LearnerResultRow';
 import { ReportSummary } from './ReportSummary';
+import { TranscriptCard } from './TranscriptCard';
 import { useClassReport } from './useClassReport';
 
 const VIEWS = ['learners', 'words'] as const;
@@ -31,8 +32,13 @@ export function ClassResults({ item }: { item: DictationItem }): ReactElement {
         <List
           header={
             <>
-              <ReportSummary item={item} report={report} />
-              <Chips choices={choices} value={view} onChange={setView} />
+              <TranscriptCard item={item} />
+              {report.learners.length > 0 && (
+                <>
+                  <ReportSummary report={report} />
+                  <Chips choices={choices} value={view} onChange={setView} />
+                </>
+              )}
             </>
           }
           items={view === 'learners' ? report.learners : []}

@@ -28,7 +28,8 @@ export function LessonLibraryScreen({ navigation }: ScreenProps<'LessonLibrary'>
   const videos = useClassVideos();
   const [typed, setTyped] = useState('');
   const matches = searchFor(typed);
-  const empty = typed ? (
+  const hasLessons = videos.data?.lessons.length !== 0;
+  const empty = hasLessons ? (
     <EmptyState title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
   ) : (
     <EmptyState
@@ -49,7 +50,7 @@ export function LessonLibraryScreen({ navigation }: ScreenProps<'LessonLibrary'>
         />
       }
     >
-      <SearchField label={t('videos.search')} value={typed} onChange={setTyped} />
+      {hasLessons && <SearchField label={t('videos.search')} value={typed} onChange={setTyped} />}
       <Loaded from={videos}>
         {({ lessons, assigned }) => (
           <List
