@@ -3,6 +3,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SaveButton } from '@/components/form';
+import { useMicrophoneOn } from '@/components/form/Recorder';
 import { Header, Screen, Scroll } from '@/components/ui';
 import type { Clip, PracticeResult } from '@/domain/documents/practice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -30,7 +31,8 @@ export function ClipEditor<Input extends FieldValues, Fields extends ClipFields>
 }: Props<Input, Fields>): ReactElement {
   const { t } = useTranslation();
   const collection = `${kind}Items` as const;
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const recording = useMicrophoneOn();
+  const leave = useLeaveGuard(form.formState.isDirty || recording);
   const save = useSaveClip({ collection, saved, write, onDone: leave });
   return (
     <Screen
