@@ -8,4 +8,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
+// Without `module`, the form resolver loads as CommonJS and brings a second react-hook-form.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
+
 module.exports = config;
