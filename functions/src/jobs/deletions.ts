@@ -2,10 +2,11 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { HOUR_MS } from '@/domain/classTime';
-import type { Instant } from '@/domain/fields';
+import { type Instant, mediaPath } from '@/domain/fields';
 
 import { accountDeletions } from '../people/deletion/accountDeletions';
 import { eraseAccount } from '../people/deletion/eraseAccount';
+import { orphanedFiles } from '../people/deletion/orphanedFiles';
 import { attemptEach } from './attemptEach';
 
 const TOKEN_LIFETIME_MS = HOUR_MS;
@@ -26,5 +27,12 @@ export async function finishDeletions(
     await removeFiles(`${deletion.id}/`);
     // An upload can still arrive for as long as the person's last sign-in token is valid.
     if (now - deletion.get('requestedAt') > TOKEN_LIFETIME_MS) await deletion.ref.delete();
+  });
+
+  const orphans = await orphanedFiles(db).get();
+  await attemptEach(orphans.docs, async (orphan) => {
+    // Checked, since an empty prefix would match every file of the school.
+    await removeFiles(mediaPath.parse(orphan.get('path')));
+    await orphan.ref.delete();
   });
 }

@@ -1,7 +1,18 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { refreshThread } from '../../chat/refreshThread';
 import { deleteAll } from './deleteAll';
+import { orphanedFiles } from './orphanedFiles';
+
+/** The other side's pictures are not in the person's own folder, which is removed whole. */
+async function noteOthersPictures(threadRef: DocumentReference, uid: string): Promise<void> {
+  const pictures = await threadRef.collection('messages').where('imageUrl', '!=', null).get();
+  await Promise.all(
+    pictures.docs
+      .filter((message) => message.get('senderId') !== uid)
+      .map((message) => orphanedFiles(threadRef.firestore).add({ path: message.get('imageUrl') })),
+  );
+}
 
 async function eraseThreads(
   db: Firestore,
@@ -11,6 +22,7 @@ async function eraseThreads(
   const threads = await db.collection('threads').where(side, '==', uid).select().get();
   await Promise.all(
     threads.docs.map(async ({ ref }) => {
+      await noteOthersPictures(ref, uid);
       // Emptied first: `recursiveDelete` drops the thread even when it fails on a message, and a
       // second attempt would then not find that message.
       await deleteAll(ref.collection('messages'));
