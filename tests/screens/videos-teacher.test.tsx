@@ -112,6 +112,19 @@ test("a learner's history shows a lesson finished after its due day as late", as
   expect(screen.getByText('Late')).toBeOnTheScreen();
 });
 
+test("an assignment's count leaves out a learner who joined after it was due", async () => {
+  const { schoolClass, teacher } = await aLearner();
+  const latecomer = await aLearner({ inClass: schoolClass, joinedOn: daysFromToday(0) });
+  const lesson = await aLesson(schoolClass);
+  await aVideoAssignment(lesson, { assignedOn: daysFromToday(-5), dueOn: daysFromToday(-1) });
+  const played = { videoUrl: lesson.videoUrl, ranges: [{ from: 0, to: 95 }], positionSec: 95 };
+  await latecomer.sync([{ kind: 'watch', lessonId: lesson.id, ...played }]);
+
+  await openTracking(teacher);
+
+  expect(await screen.findByLabelText('0 of 1 watched')).toBeOnTheScreen();
+});
+
 test("the term's CSV has a line for each learner", async () => {
   const { schoolClass, teacher } = await aLearner({ displayName: 'Şule Işık' });
   await aLearner({ inClass: schoolClass, displayName: 'Çağla Öz' });
