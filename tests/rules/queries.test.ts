@@ -50,7 +50,7 @@ const QUERIES = [
   ['teacher', 'musicTracks', { ownerId: teacherId }, CHANGES],
   ['teacher', 'listeningItems', { ownerId: teacherId }, CHANGES],
   ['teacher', 'dictationItems', { ownerId: teacherId }, CHANGES],
-  ['teacher', 'dictationItems', { level: 'A1' }, CHANGES],
+  ['teacher', 'dictationItems', {}, CHANGES],
   ['teacher', 'classes', { teacherId }],
   ['teacher', 'users', { classId }],
   ['teacher', 'users', { classId }, { joinedOn: 'asc' }],
