@@ -4,6 +4,8 @@ import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } fro
 import { useTranslation } from 'react-i18next';
 import type { ZodIssueOptionalMessage, ZodType, ZodTypeDef } from 'zod/v3';
 
+import { showToast } from './useToast';
+
 /** Words for a schema's own refinements, by the name in their `params.problem`. */
 type Problems = Record<string, string>;
 
@@ -35,7 +37,7 @@ export function useZodForm<Input extends FieldValues, Output>(
   problems: Problems = {},
 ): UseFormReturn<Input, unknown, Output> {
   const { t } = useTranslation();
-  return useForm<Input, unknown, Output>({
+  const form = useForm<Input, unknown, Output>({
     defaultValues,
     resolver: zodResolver(schema, {
       path: [],
@@ -43,4 +45,14 @@ export function useZodForm<Input extends FieldValues, Output>(
       errorMap: (issue) => ({ message: issueText(issue, problems, t) }),
     }),
   });
+
+  // The field at fault may be scrolled out of view, and the tap would seem to do nothing.
+  function pointToFaults(): void {
+    showToast(t('errors.field.seeMarked'), 'wrong');
+  }
+
+  return {
+    ...form,
+    handleSubmit: (onValid, onInvalid = pointToFaults) => form.handleSubmit(onValid, onInvalid),
+  };
 }

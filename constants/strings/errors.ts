@@ -15,6 +15,7 @@ const en = {
   crashedHint: 'Your saved work is still on this phone.',
   notSaved: 'Not saved yet. See what is marked.',
   field: {
+    seeMarked: 'Check the marked fields first.',
     required: 'This is needed.',
     invalid: 'This does not look right.',
     wholeNumber: 'Enter a whole number.',
@@ -55,6 +56,7 @@ const tr: typeof en = {
   crashedHint: 'Kaydedilen çalışmaların bu telefonda duruyor.',
   notSaved: 'Henüz kaydedilmedi. İşaretli yerlere bak.',
   field: {
+    seeMarked: 'Önce işaretli alanları kontrol et.',
     required: 'Bu alan gerekli.',
     invalid: 'Bu doğru görünmüyor.',
     wholeNumber: 'Bir tam sayı gir.',

@@ -39,7 +39,7 @@ export function AssignmentForm({ saved }: { saved?: SavedAssignment }): ReactEle
 
   function pointToFault(errors: FieldErrors<AssignmentValues>): void {
     const index = form.getValues('questions').findIndex((_, place) => errors.questions?.[place]);
-    if (index === -1) showToast(t('errors.notSaved'), 'wrong');
+    if (index === -1) showToast(t('errors.field.seeMarked'), 'wrong');
     else showToast(t('assignmentEditor.finishQuestion', { number: index + 1 }), 'wrong');
   }
 
