@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { formatDuration } from '@/domain/duration';
 import { useClipPlayer } from '@/hooks/useClipPlayer';
+import { useMicrophoneOn } from '@/hooks/useMicrophoneOn';
 import { useTask } from '@/hooks/useTask';
 import { showToast } from '@/hooks/useToast';
 import { pickAudio } from '@/services/pickers';
@@ -14,7 +15,7 @@ import { ClipBar } from '../ClipControls';
 import { Button, Card, Field, Row } from '../ui';
 import type { FormFieldProps } from './fieldProps';
 import type { AudioChoice } from './mediaFields';
-import { Recorder, useMicrophoneOn } from './Recorder';
+import { Recorder } from './Recorder';
 
 /** Record or choose a clip, and listen back. */
 export function FormAudio<Values extends FieldValues, Output>({
@@ -80,6 +81,8 @@ export function FormAudio<Values extends FieldValues, Output>({
               icon="folder-open-outline"
               label={chooseLabel}
               spokenLabel={`${chooseLabel}: ${label}`}
+              busy={choose.busy}
+              disabled={microphoneOn}
               onPress={choose.run}
             />
           </Row>

@@ -1,20 +1,17 @@
 import { RecordingPresets, useAudioRecorder, useAudioRecorderState } from 'expo-audio';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { create } from 'zustand';
 
 import { useServices } from '@/contexts/services';
 import { formatDuration } from '@/domain/duration';
 import { useShowError } from '@/hooks/useErrors';
+import { useMicrophoneOn } from '@/hooks/useMicrophoneOn';
 import { useTask } from '@/hooks/useTask';
 import { setAudioUse } from '@/services/audio';
 import { checkFile } from '@/services/media';
 
 import { Button } from '../ui';
 import type { AudioChoice } from './mediaFields';
-
-/** While it is true, saving the form would drop the recording, and on iOS a clip would end it. */
-export const useMicrophoneOn = create(() => false);
 
 /** Records from the moment it is shown until its button is tapped. Null is a failed recording. */
 export function Recorder({

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { percentOf } from '@/domain/percent';
+import { useMicrophoneOn } from '@/hooks/useMicrophoneOn';
 import type { Upload } from '@/hooks/useUploadTask';
 
 import { Button, Column, IconButton, ProgressBar, Row, Text } from '../ui';
-import { useMicrophoneOn } from './Recorder';
 
 type Props = { task: Upload & { busy: boolean }; label?: string; onPress: () => void };
 

@@ -6,6 +6,8 @@ import { FormAudio, FormChips, FormText } from '@/components/form';
 import { Button, Column, FieldError, Sheet } from '@/components/ui';
 import { promptSchema } from '@/domain/documents/study';
 import { FEWEST_OPTIONS } from '@/domain/study/validAssignment';
+import { useMicrophoneOn } from '@/hooks/useMicrophoneOn';
+import { showToast } from '@/hooks/useToast';
 
 import { type EditorForm, OPTION_LETTERS } from './assignmentValues';
 
@@ -25,14 +27,20 @@ export function QuestionSheet({
   const name = `questions.${index}` as const;
   const question = useWatch({ control, name });
   const { isSubmitted } = useFormState({ control });
+  const recording = useMicrophoneOn();
 
   // A fault can span several fields, and the form itself checks again only the one that changed.
   useEffect(() => {
     if (isSubmitted) void trigger('questions');
   }, [isSubmitted, question, trigger]);
 
+  function close(): void {
+    if (recording) showToast(t('assignmentEditor.stopRecording'), 'wrong');
+    else onClose();
+  }
+
   return (
-    <Sheet visible title={t('assignmentEditor.question', { number: index + 1 })} onClose={onClose}>
+    <Sheet visible title={t('assignmentEditor.question', { number: index + 1 })} onClose={close}>
       <Column>
         <FormText
           control={control}
@@ -73,7 +81,7 @@ export function QuestionSheet({
           label={t('assignmentEditor.audioEn')}
           hint={t('assignmentEditor.audioHint')}
         />
-        <Button label={t('assignmentEditor.done')} onPress={onClose} />
+        <Button label={t('assignmentEditor.done')} onPress={close} />
       </Column>
     </Sheet>
   );
