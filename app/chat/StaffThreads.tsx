@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, EmptyState, List, Loaded } from '@/components/ui';
+import { EmptyState, List, Loaded } from '@/components/ui';
 
 import { OlderButton } from './OlderButton';
 import { ThreadRow } from './ThreadRow';
@@ -17,12 +17,8 @@ export function StaffThreads({ emptyHint, emptyAction }: Props): ReactElement {
       {(threads) => (
         <List
           items={threads}
-          renderRow={(thread) => (
-            <Column gap="sm">
-              <ThreadRow thread={thread} />
-              {thread === threads.at(-1) && <OlderButton older={paged.older} />}
-            </Column>
-          )}
+          renderRow={(thread) => <ThreadRow thread={thread} />}
+          footer={<OlderButton older={paged.older} />}
           onEndReached={() => paged.older.load('scroll')}
           empty={
             <EmptyState

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, List, Loaded, Text } from '@/components/ui';
+import { EmptyState, List, Loaded, NotLoaded, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useSession } from '@/contexts/session';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
@@ -42,7 +42,8 @@ export function Ranking({ period }: { period: Period }): ReactElement {
               />
             }
             onRefresh={refresh}
-            onEndReached={scores.loadMore}
+            footer={scores.nextPage && <NotLoaded from={scores.nextPage} compact />}
+            onEndReached={scores.nextPage?.refetch}
             viewabilityConfig={MOSTLY_IN_VIEW}
             onViewableItemsChanged={({ viewableItems }) =>
               setIndexesInView(viewableItems.map(({ index }) => index))

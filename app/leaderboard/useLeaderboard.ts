@@ -29,8 +29,13 @@ export function useOwnPlace(period: Period): Loadable<Place | null> {
   );
 }
 
+type Scores = Loadable<Score[]> & {
+  /** The page after those loaded, if there is one. It has no data, as it then joins the list. */
+  nextPage: Loadable<never> | undefined;
+};
+
 /** The ranking, a page at a time. The phone keeps the first page. */
-export function useScores(period: Period): Loadable<Score[]> & { loadMore: () => void } {
+export function useScores(period: Period): Scores {
   const { database, storage } = useSession();
   const board = useBoard(period);
   const key: DataKey = ['leaderboard', 'scores', board.classId, board.week];
@@ -54,14 +59,14 @@ export function useScores(period: Period): Loadable<Score[]> & { loadMore: () =>
   });
 
   async function loadMore(): Promise<void> {
-    if (!hasNextPage) return;
     // The next page must follow the fresh first page, not the one that the phone kept.
     if (isFetching) await refetch({ cancelRefetch: false });
     await fetchNextPage({ cancelRefetch: false });
   }
 
   const scores = useMemo(() => data?.pages.flat(), [data]);
-  return { data: scores, error, refetch, loadMore };
+  const nextPage = { data: undefined, error: isFetching ? null : error, refetch: loadMore };
+  return { data: scores, error, refetch, nextPage: hasNextPage ? nextPage : undefined };
 }
 
 export function useRankFollowsCoins(): void {

@@ -17,6 +17,7 @@ type Props<Item> = Pick<
   /** Rows are recycled, so one keeps no state of its own. */
   renderRow: (item: Item, index: number) => ReactElement;
   header?: ReactElement;
+  footer?: ReactElement;
   empty: ReactElement;
   onRefresh?: () => Promise<unknown>;
 };
@@ -26,6 +27,7 @@ export function List<Item extends { id: string }>({
   items,
   renderRow,
   header,
+  footer,
   empty,
   onRefresh,
   ...props
@@ -41,6 +43,7 @@ export function List<Item extends { id: string }>({
           <View style={styles.spaced}>{renderRow(item, index)}</View>
         )}
         ListHeaderComponent={header && <Column style={styles.spaced}>{header}</Column>}
+        ListFooterComponent={footer}
         ListEmptyComponent={empty}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

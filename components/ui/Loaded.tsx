@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Loadable } from '@/hooks/loadable';
@@ -18,9 +18,13 @@ type Props<Data> = {
 
 /** Shows the data if there is any; else a skeleton, or why it failed with a retry. */
 export function Loaded<Data>({ from, compact, children }: Props<Data>): ReactNode {
+  if (from.data !== undefined) return children(from.data);
+  return <NotLoaded from={from} compact={compact} />;
+}
+
+export function NotLoaded({ from, compact }: Omit<Props<unknown>, 'children'>): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  if (from.data !== undefined) return children(from.data);
   if (!from.error) return <Skeleton rows={compact ? 1 : undefined} />;
 
   const failure = { icon: 'cloud-offline-outline', title: t('common.loadFailed') } as const;
