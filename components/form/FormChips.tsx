@@ -17,11 +17,15 @@ export function FormChips<Values extends FieldValues, Output>({
   label,
   hint,
   choices,
-}: FormFieldProps<Values, Output> & { choices: readonly Choice<string>[] }): ReactElement {
+  wrap,
+}: FormFieldProps<Values, Output> & {
+  choices: readonly Choice<string>[];
+  wrap?: boolean;
+}): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <Chips choices={choices} value={field.value} onChange={field.onChange} />
+      <Chips choices={choices} wrap={wrap} value={field.value} onChange={field.onChange} />
     </Field>
   );
 }

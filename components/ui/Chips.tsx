@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { Row } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -13,6 +14,8 @@ type Props<Value> = {
   choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Takes several lines, for so many choices that the chosen one could be out of view. */
+  wrap?: boolean;
 };
 
 /** One of a few choices, in a row that scrolls when it does not fit. */
@@ -20,8 +23,32 @@ export function Chips<Value extends string | number>({
   choices,
   value,
   onChange,
+  wrap,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const chips = choices.map((choice) => {
+    const chosen = choice.value === value;
+    return (
+      <Tappable
+        key={choice.value}
+        role="radio"
+        aria-checked={chosen}
+        onPress={() => onChange(choice.value)}
+        style={[styles.chip, chosen && styles.chosen]}
+      >
+        <Text variant="strong" tone={chosen ? 'onAccent' : 'text'} style={styles.label}>
+          {choice.label}
+        </Text>
+      </Tappable>
+    );
+  });
+
+  if (wrap)
+    return (
+      <Row wrap role="radiogroup">
+        {chips}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal
@@ -31,22 +58,7 @@ export function Chips<Value extends string | number>({
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
-      {choices.map((choice) => {
-        const chosen = choice.value === value;
-        return (
-          <Tappable
-            key={choice.value}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(choice.value)}
-            style={[styles.chip, chosen && styles.chosen]}
-          >
-            <Text variant="strong" tone={chosen ? 'onAccent' : 'text'} style={styles.label}>
-              {choice.label}
-            </Text>
-          </Tappable>
-        );
-      })}
+      {chips}
     </ScrollView>
   );
 }

@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod/v3';
@@ -15,14 +16,7 @@ import { showToast } from '@/hooks/useToast';
 import { useZodForm } from '@/hooks/useZodForm';
 import { newId } from '@/services/newId';
 
-const TIME_ZONES = [
-  DEFAULT_TIME_ZONE,
-  'Europe/Berlin',
-  'Europe/London',
-  'Asia/Nicosia',
-  'Asia/Baku',
-  'America/New_York',
-] as const;
+import { timeZoneChoices } from './timeZoneChoices';
 
 const formSchema = classSchema.pick({ name: true, timeZone: true });
 
@@ -37,6 +31,10 @@ export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>): ReactE
     timeZone: edited?.timeZone ?? DEFAULT_TIME_ZONE,
   });
   const leave = useLeaveGuard(formState.isDirty);
+  const zones = timeZoneChoices(t('teach.classes.zones', { returnObjects: true }), [
+    edited?.timeZone,
+    getCalendars()[0].timeZone,
+  ]);
 
   const save = useTask(
     (values: z.infer<typeof formSchema>) =>
@@ -68,7 +66,8 @@ export function ClassEditorScreen({ route }: ScreenProps<'ClassEditor'>): ReactE
           name="timeZone"
           label={t('teach.classes.timeZone')}
           hint={t('teach.classes.timeZoneHint')}
-          choices={TIME_ZONES.map((value) => ({ value, label: t(`teach.classes.zones.${value}`) }))}
+          choices={zones}
+          wrap
         />
       </Scroll>
     </Screen>
