@@ -11,7 +11,7 @@ export function OpenInboxButton(): ReactElement {
     <Button
       variant="secondary"
       icon="file-tray-outline"
-      label={t('home.openInbox')}
+      label={t('chat.openInbox')}
       onPress={() => navigation.navigate('Tabs', { screen: 'Teach' })}
     />
   );

@@ -6,7 +6,6 @@ const en = {
   unread: 'Unread messages',
   noUnread: 'You have read every message',
   allChats: 'See all chats',
-  openInbox: 'Open the inbox',
   myClass: 'My class',
   learnersHint: 'Pages, levels and results',
   due: {
@@ -49,7 +48,6 @@ const tr: typeof en = {
   unread: 'Okunmamış mesajlar',
   noUnread: 'Bütün mesajları okudun',
   allChats: 'Tüm sohbetleri gör',
-  openInbox: 'Gelen kutusunu aç',
   myClass: 'Sınıfım',
   learnersHint: 'Sayfa, seviye ve sonuçlar',
   due: {

@@ -3,6 +3,7 @@ import { limit, orderBy, type QueryConstraint, where } from 'firebase/firestore'
 import { useClass } from '@/contexts/classes';
 import type { PracticeResult } from '@/domain/documents/practice';
 import type { StudyAssignment, Submission } from '@/domain/documents/study';
+import { latestDueFirst } from '@/domain/study/order';
 import { type ReviewWord, wordsToReview } from '@/domain/word-game/review';
 import { derived, type Loadable } from '@/hooks/loadable';
 import { useFetched } from '@/hooks/useFetched';
@@ -28,7 +29,7 @@ export function useStudyResults(learnerId: string): Loadable<StudyResult[]> {
   );
   const results = assignments.data
     ?.filter(({ status }) => status !== 'draft')
-    .sort((first, second) => Date.parse(second.dueOn) - Date.parse(first.dueOn))
+    .sort(latestDueFirst)
     .map((assignment) => ({
       assignment,
       submission: submissions.data?.find(({ assignmentId }) => assignmentId === assignment.id),
