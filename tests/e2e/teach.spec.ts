@@ -1,11 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { grantRole } from '@/functions/src/people/grantRole';
+
 import {
   aClass,
   aLearner,
   aStudyAssignment,
   aTeacher,
+  auth,
   aWaitingLearner,
+  db,
   freshId,
   read,
   readWhere,
@@ -21,6 +25,18 @@ async function tickByEmail(page: Page, email: string) {
   await page.getByLabel('Search by name or e-mail').fill(email);
   await page.getByRole('checkbox', { name: email }).click();
 }
+
+test('a waiting person who is granted the teacher role is offered a first class', async ({
+  openApp,
+}) => {
+  const person = await aWaitingLearner();
+  const page = await openApp(person);
+  await expect(page.getByText('Waiting for your teacher')).toBeVisible();
+
+  await grantRole(db, auth, { email: person.email, role: 'teacher', now: Date.now() });
+
+  await expect(page.getByRole('button', { name: 'Create a class' })).toBeVisible();
+});
 
 test('a new teacher starts by making a class', async ({ openApp }) => {
   const page = await openApp(await aTeacher());

@@ -153,6 +153,18 @@ describe('a teacher', () => {
     ]);
   });
 
+  test('cannot close a question in the middle of its recording', async () => {
+    await openLibraryAs((await aClass()).teacher);
+    await press('New assignment');
+    await press('Add a question');
+    await press('Record: Turkish audio');
+    await screen.findByText(/^Stop ·/);
+
+    await press('Done');
+
+    expect(screen.getByText(/^Stop ·/)).toBeOnTheScreen();
+  });
+
   test('is shown which audio a question lacks for publishing', async () => {
     const schoolClass = await aClass();
     await aStudyAssignment(schoolClass, { status: 'draft', questions: [{ audioEnUrl: null }] });

@@ -44,7 +44,9 @@ test('a learner who waits for a class can write to support', async () => {
   await send('Nobody has linked me');
 
   await screen.findByText(/· Sent/);
-  expect(await messagesIn(supportThreadId(learner.id))).toMatchObject([{ body: 'Nobody has linked me' }]);
+  expect(await messagesIn(supportThreadId(learner.id))).toMatchObject([
+    { body: 'Nobody has linked me' },
+  ]);
 });
 
 test('a teacher starts a chat with a learner who has never written', async () => {
@@ -72,7 +74,9 @@ test('unsent messages outlast a restart, and go in order on reconnect', async ()
   expect(await screen.findAllByRole('button', { name: 'Retry' })).toHaveLength(2);
   await app.goOnline();
 
-  await waitFor(async () => expect(await messagesIn(threadId)).toMatchObject([{ body: 'First' }, { body: 'Second' }]));
+  await waitFor(async () =>
+    expect(await messagesIn(threadId)).toMatchObject([{ body: 'First' }, { body: 'Second' }]),
+  );
 });
 
 test('a picture that failed to upload is sent by Retry', async () => {
@@ -88,7 +92,9 @@ test('a picture that failed to upload is sent by Retry', async () => {
   await press('Retry');
 
   await screen.findByText(/· Sent/);
-  expect(await messagesIn(threadId)).toMatchObject([{ imageUrl: expect.stringContaining(learner.id) }]);
+  expect(await messagesIn(threadId)).toMatchObject([
+    { imageUrl: expect.stringContaining(learner.id) },
+  ]);
 });
 
 test('a discarded message is never sent', async () => {
@@ -135,7 +141,21 @@ test('an open thread is marked read only once the app is back in view', async ()
 
   await app.foreground();
 
-  await waitFor(async () => expect(await read('threads', threadId)).toMatchObject({ learnerUnread: 0 }));
+  await waitFor(async () =>
+    expect(await read('threads', threadId)).toMatchObject({ learnerUnread: 0 }),
+  );
   const [message] = await messagesIn(threadId);
   expect(message.readAt).toBeGreaterThanOrEqual(returnedAt);
+});
+
+test('signing out says that a message is unsent', async () => {
+  const { app } = await aLearnerInTheirThread();
+  await app.goOffline();
+  await send('See you tomorrow');
+  await press('Back');
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await press('Sign out');
+
+  expect(await screen.findByText(/has not been sent yet/)).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { mondayOf } from '@/domain/classTime';
+import { DAY_MS, mondayOf } from '@/domain/classTime';
 import type { LeaderboardRow } from '@/domain/documents/coins';
 
 import { aLearner, aSentence, daysFromToday, freshId, type Learner, save } from '../support';
-import { renderApp } from '../support/phone';
+import { passTime, renderApp } from '../support/phone';
 
 /** A row in the learner's class, whose coins were all earned this week. */
 function aRow({ classId }: Learner, fields: Partial<LeaderboardRow>) {
@@ -130,4 +130,26 @@ test('the next page carries on through a tie', async () => {
 
   await screen.findByLabelText(/^Rank 52,/);
   expect(await rowsShown()).toHaveLength(53);
+});
+
+test('a next page that did not load offers a retry', async () => {
+  const app = await renderApp({ as: await aLearnerBehind(52) });
+  await openLeaderboard();
+  const lastRow = await screen.findByLabelText(/^Rank 50,/);
+  await app.goOffline();
+
+  fireEvent(lastRow, 'endReached');
+
+  expect(await screen.findByLabelText('Try again')).toBeOnTheScreen();
+});
+
+test("last week's rank is not shown in a new week with no signal", async () => {
+  const app = await renderApp({ as: await aLearnerBehind(1) });
+  await screen.findByText('2nd of 2');
+  await app.goOffline();
+
+  passTime(7 * DAY_MS);
+  await app.restart();
+
+  expect(await screen.findByText('Shown when you are back online')).toBeOnTheScreen();
 });

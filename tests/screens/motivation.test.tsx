@@ -4,7 +4,7 @@ import { recordId } from '@/domain/ids';
 import { nextMotivationDay } from '@/domain/motivation/schedule';
 
 import { aMotivationMessage } from '../functions/jobs/aMotivationMessage';
-import { aLearner, daysFromToday, read, readWhere, save } from '../support';
+import { aClass, aLearner, daysFromToday, read, readWhere, save } from '../support';
 import { audio, pickDay, press, renderApp } from '../support/phone';
 
 const [PAST_TUESDAY, PAST_THURSDAY] = ['2026-03-10', '2026-03-12'];
@@ -89,4 +89,24 @@ test('a teacher sees how many have played a sent message', async () => {
   await press(/^Whole class/);
 
   expect(await screen.findByText('Played by 1 of 2')).toBeOnTheScreen();
+});
+
+test('leaving in the middle of a recording asks first', async () => {
+  await openScheduleAs((await aClass()).teacher);
+  await press('New message');
+  await press(/^Record/);
+  await screen.findByText(/^Stop/);
+
+  await press('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a form that is refused says so, wherever its fault is', async () => {
+  await openScheduleAs((await aClass()).teacher);
+  await press('New message');
+
+  await press('Schedule');
+
+  expect(await screen.findByText('Check the marked fields first.')).toBeOnTheScreen();
 });
