@@ -17,7 +17,9 @@ export function PersonCard({ person, children, trailing }: Props): ReactElement 
       <Row gap="md">
         <Avatar name={person.displayName} large />
         <Column gap="none" fill>
-          <Text variant="heading">{person.displayName}</Text>
+          <Text variant="heading" numberOfLines={3} adjustsFontSizeToFit>
+            {person.displayName}
+          </Text>
           <Text variant="caption" tone="muted" selectable>
             {person.email}
           </Text>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { PLAYBACK_ICONS } from '@/components/ClipControls';
-import { Button, Row } from '@/components/ui';
+import { Button, FieldError, Row } from '@/components/ui';
 import type { Question } from '@/domain/documents/study';
 import { usePlayback } from '@/hooks/useClipPlayer';
 import type { ClipPlayer } from '@/services/clipPlayer';
@@ -14,11 +15,20 @@ type Props = {
 };
 
 export function AnswerAudio({ clips, ...question }: Props): ReactElement {
+  const { t } = useTranslation();
+  const failed = useStore(
+    question.player.playback,
+    ({ state, source }) =>
+      state === 'failed' && (source === clips.audioTrUrl || source === clips.audioEnUrl),
+  );
   return (
-    <Row>
-      {clips.audioTrUrl && <LanguageButton language="TR" path={clips.audioTrUrl} {...question} />}
-      {clips.audioEnUrl && <LanguageButton language="EN" path={clips.audioEnUrl} {...question} />}
-    </Row>
+    <>
+      <Row>
+        {clips.audioTrUrl && <LanguageButton language="TR" path={clips.audioTrUrl} {...question} />}
+        {clips.audioEnUrl && <LanguageButton language="EN" path={clips.audioEnUrl} {...question} />}
+      </Row>
+      {failed && <FieldError text={t('common.media.failed')} />}
+    </>
   );
 }
 
@@ -35,7 +45,7 @@ function LanguageButton({ player, number, language, path }: ButtonProps): ReactE
       fill
       variant={failure ? 'danger' : 'secondary'}
       icon={PLAYBACK_ICONS[state]}
-      label={failure ?? language}
+      label={language}
       spokenLabel={failure ?? action}
       busy={state === 'loading'}
       onPress={() => player.toggle(path)}

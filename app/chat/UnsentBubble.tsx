@@ -25,14 +25,16 @@ export function UnsentBubble({ message }: { message: UnsentMessage }): ReactElem
       {!sending && (
         <Row gap="none" wrap aria-live="polite" style={styles.choices}>
           <Badge icon="alert-circle" tone="wrong" label={t('chat.notSent')} />
-          <Button variant="quiet" icon="refresh" label={t('chat.retry')} onPress={retry} />
-          <IconButton
-            icon="trash-outline"
-            variant="quiet"
-            label={t('chat.discardMessage')}
-            disabled={!canDiscard}
-            onPress={discard}
-          />
+          <Row gap="none">
+            <Button variant="quiet" label={t('chat.retry')} onPress={retry} />
+            <IconButton
+              icon="trash-outline"
+              variant="quiet"
+              label={t('chat.discardMessage')}
+              disabled={!canDiscard}
+              onPress={discard}
+            />
+          </Row>
         </Row>
       )}
     </Column>

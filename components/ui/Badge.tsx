@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'muted', icon }: BadgeProps): ReactElement
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} tone={tone} size={14} />}
-      <Text variant="label" tone={tone} numberOfLines={1}>
+      <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -23,5 +23,11 @@ export function Badge({ label, tone = 'muted', icon }: BadgeProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACE.sm, paddingVertical: 2, borderRadius: RADIUS.round },
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+  },
+  label: { flexShrink: 1 },
 });

@@ -69,7 +69,7 @@ const useStyles = themedStyles((theme) => ({
   chip: {
     minHeight: SIZE.tap,
     minWidth: SIZE.tap,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,

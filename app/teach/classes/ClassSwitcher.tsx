@@ -57,7 +57,7 @@ export function ClassSwitcher(): ReactElement | null {
 const useStyles = themedStyles((theme) => ({
   pill: {
     minHeight: SIZE.tap,
-    maxWidth: '45%',
+    maxWidth: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
