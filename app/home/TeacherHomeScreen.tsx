@@ -33,7 +33,7 @@ export function TeacherHomeScreen(): ReactElement {
           <Tile
             illustration="learners"
             title={t('home.myClass')}
-            caption={t('home.learnersHint')}
+            caption={t('teach.hints.Learners')}
             onPress={() => navigation.navigate('Learners')}
           />
           <Tile

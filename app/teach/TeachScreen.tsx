@@ -55,6 +55,7 @@ export function TeachScreen(): ReactElement {
               <ListRow
                 key={route}
                 title={t(`teach.rows.${route}`)}
+                subtitle={t(`teach.hints.${route}`)}
                 leading={<Illustration name={illustration} size={32} />}
                 onPress={() => navigation.navigate(route)}
               />

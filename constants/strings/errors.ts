@@ -56,7 +56,7 @@ const tr: typeof en = {
   crashedHint: 'Kaydedilen çalışmaların bu telefonda duruyor.',
   notSaved: 'Henüz kaydedilmedi. İşaretli yerlere bak.',
   field: {
-    seeMarked: 'Önce işaretli alanları kontrol et.',
+    seeMarked: 'İşaretli alanları düzelt.',
     required: 'Bu alan gerekli.',
     invalid: 'Bu doğru görünmüyor.',
     wholeNumber: 'Bir tam sayı gir.',

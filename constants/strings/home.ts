@@ -7,7 +7,6 @@ const en = {
   noUnread: 'You have read every message',
   allChats: 'See all chats',
   myClass: 'My class',
-  learnersHint: 'Pages, levels and results',
   due: {
     title: 'What is due',
     study: 'Study assignment',
@@ -49,12 +48,11 @@ const tr: typeof en = {
   noUnread: 'Bütün mesajları okudun',
   allChats: 'Tüm sohbetleri gör',
   myClass: 'Sınıfım',
-  learnersHint: 'Sayfa, seviye ve sonuçlar',
   due: {
     title: 'Güncel ödevler',
     study: 'Çalışma ödevi',
     video: 'Video',
-    submitted: '{{count}} kişi gönderdi',
+    submitted: '{{count}} kişi teslim etti',
     nothing: 'Güncel ödev yok',
     nothingHint: 'Sınıfa sıradaki ödevini ver.',
   },
