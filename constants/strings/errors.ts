@@ -13,7 +13,6 @@ const en = {
   notCounted: 'Some of your work could not be counted. {{reason}}',
   crashed: 'Sayfa ran into a problem',
   crashedHint: 'Your saved work is still on this phone.',
-  notSaved: 'Not saved yet. See what is marked.',
   field: {
     seeMarked: 'Check the marked fields first.',
     required: 'This is needed.',
@@ -54,7 +53,6 @@ const tr: typeof en = {
   notCounted: 'Yaptıklarının bir kısmı sayılamadı. {{reason}}',
   crashed: 'Sayfa bir sorunla karşılaştı',
   crashedHint: 'Kaydedilen çalışmaların bu telefonda duruyor.',
-  notSaved: 'Henüz kaydedilmedi. İşaretli yerlere bak.',
   field: {
     seeMarked: 'İşaretli alanları düzelt.',
     required: 'Bu alan gerekli.',

@@ -3,11 +3,9 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SaveButton } from '@/components/form';
-import { useMicrophoneOn } from '@/components/form/Recorder';
 import { Header, Screen, Scroll } from '@/components/ui';
 import type { Clip, PracticeResult } from '@/domain/documents/practice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { showToast } from '@/hooks/useToast';
 
 import { DeleteClipButton } from './DeleteClipButton';
 import { type ClipFields, useSaveClip, type WriteClip } from './useSaveClip';
@@ -31,8 +29,7 @@ export function ClipEditor<Input extends FieldValues, Fields extends ClipFields>
 }: Props<Input, Fields>): ReactElement {
   const { t } = useTranslation();
   const collection = `${kind}Items` as const;
-  const recording = useMicrophoneOn();
-  const leave = useLeaveGuard(form.formState.isDirty || recording);
+  const leave = useLeaveGuard(form.formState.isDirty);
   const save = useSaveClip({ collection, saved, write, onDone: leave });
   return (
     <Screen
@@ -46,12 +43,7 @@ export function ClipEditor<Input extends FieldValues, Fields extends ClipFields>
           )}
         </Header>
       }
-      footer={
-        <SaveButton
-          task={save}
-          onPress={form.handleSubmit(save.run, () => showToast(t('errors.notSaved'), 'wrong'))}
-        />
-      }
+      footer={<SaveButton task={save} onPress={form.handleSubmit(save.run)} />}
     >
       <Scroll>{children}</Scroll>
     </Screen>

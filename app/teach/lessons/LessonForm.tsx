@@ -70,7 +70,7 @@ export function LessonForm({ lesson }: { lesson: Lesson | undefined }): ReactEle
       footer={
         <SaveButton
           task={{ ...save, busy: save.busy || candidate !== null }}
-          onPress={handleSubmit(save.run, () => showToast(t('errors.notSaved'), 'wrong'))}
+          onPress={handleSubmit(save.run)}
         />
       }
     >
