@@ -21,7 +21,7 @@ function tileTexts(
   if (!place.rank) return { title: t('leaderboard.noRank'), caption: t('leaderboard.noRankHint') };
   return {
     title: t('leaderboard.place', { count: place.rank, ordinal: true, total: place.classSize }),
-    caption: t('leaderboard.rankThisWeek', { total: place.classSize }),
+    caption: t('leaderboard.rankThisWeek'),
   };
 }
 
