@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { z } from 'zod/v3';
 
 import { ClassesContext } from '@/contexts/classes';
-import { useUser } from '@/contexts/session';
+import { type SignedInUser, useUser } from '@/contexts/session';
 import { classDay, DEFAULT_TIME_ZONE } from '@/domain/classTime';
-import type { SchoolClass, User } from '@/domain/documents/people';
+import type { SchoolClass } from '@/domain/documents/people';
 import { compareNames } from '@/domain/names';
 import { useClock } from '@/hooks/useClock';
 import { useLive } from '@/hooks/useLive';
@@ -38,7 +38,7 @@ export function ClassesProvider({ children }: { children: ReactNode }): ReactEle
 
 function watchClasses(
   database: Database,
-  user: User,
+  user: SignedInUser,
   { next, error }: Watcher<SchoolClass[]>,
 ): (() => void) | void {
   if (user.role === 'teacher') {

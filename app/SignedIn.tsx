@@ -2,8 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { UserContext, useSession } from '@/contexts/session';
-import type { User } from '@/domain/documents/people';
+import { type SignedInUser, UserContext, useSession } from '@/contexts/session';
 import type { Loadable } from '@/hooks/loadable';
 import { useLive } from '@/hooks/useLive';
 import { showToast } from '@/hooks/useToast';
@@ -43,19 +42,19 @@ function AccountScreens(): ReactElement {
 }
 
 /** Null until the person has given their name and level. */
-function useAccount(): Loadable<User | null> {
+function useAccount(): Loadable<SignedInUser | null> {
   const { uid, outbox, storage } = useSession();
-  return useLive<User | null>(
+  return useLive<SignedInUser | null>(
     ['users', uid],
     (database, { next, error }) =>
       database.watchOne('users', uid, {
         error,
         next: (user) => {
-          if (user) {
-            outbox.noteBalance(user.coins);
-            void dropCacheOfClasses(storage, user.pastClassIds);
-          }
-          next(user);
+          if (!user) return next(null);
+          const { coins, lastActiveAt, ...signedInUser } = user;
+          outbox.noteBalance(coins);
+          void dropCacheOfClasses(storage, user.pastClassIds);
+          next(signedInUser);
         },
       }),
     { keep: true },

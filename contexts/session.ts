@@ -11,9 +11,12 @@ export function useSession(): Session {
   return required(useContext(SessionContext), 'someone signed in');
 }
 
-export const UserContext = createContext<User | null>(null);
+/** Without what every sync changes, which would redraw every screen. `useCoins` has the balance. */
+export type SignedInUser = Omit<User, 'coins' | 'lastActiveAt'>;
+
+export const UserContext = createContext<SignedInUser | null>(null);
 
 /** The signed-in person's document, live. */
-export function useUser(): User {
+export function useUser(): SignedInUser {
   return required(useContext(UserContext), 'a registered user');
 }
