@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/contexts/session';
 import type { Action, ActionOf } from '@/domain/actions';
+import type { OutboxEntry } from '@/services/outboxStorage';
 
 export type Coins = { confirmed: number; pending: number };
 
@@ -16,13 +19,22 @@ export function useCoins(): Coins {
   );
 }
 
-/** The learner's actions of these kinds that the server has not answered for, oldest first. */
+function ignoreChanges(): () => void {
+  return () => undefined;
+}
+
+/**
+ * The learner's actions of these kinds that the server has not answered for, oldest first.
+ * It rests while its screen is covered, so that a tap does not rebuild the lists underneath.
+ */
 export function useWaitingActions<Kind extends Action['kind']>(...kinds: Kind[]): ActionOf<Kind>[] {
   function isWanted(action: Action): action is ActionOf<Kind> {
     return kinds.some((kind) => kind === action.kind);
   }
-  return useStore(
-    useSession().outbox.state,
-    useShallow(({ entries }) => entries.map(({ action }) => action).filter(isWanted)),
+  const { state } = useSession().outbox;
+  const wantedIn = useShallow((entries: OutboxEntry[]) =>
+    entries.map(({ action }) => action).filter(isWanted),
   );
+  const subscribe = useIsFocused() ? state.subscribe : ignoreChanges;
+  return useSyncExternalStore(subscribe, () => wantedIn(state.getState().entries));
 }

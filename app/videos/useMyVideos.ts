@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import { useClass, useClasses } from '@/contexts/classes';
-import { useSession, useUser } from '@/contexts/session';
-import type { ActionOf } from '@/domain/actions';
+import { useUser } from '@/contexts/session';
 import { type MyVideos, myVideos } from '@/domain/videos/myVideos';
 import { progressAfterActions } from '@/domain/videos/progress';
 import { derived, type Loadable } from '@/hooks/loadable';
 import { useMirror } from '@/hooks/useMirror';
+import { useWaitingActions } from '@/hooks/useOutbox';
 
 /** The class's lessons with this person's progress, including what has not been sent yet. */
 export function useMyVideos(): Loadable<MyVideos> {
@@ -17,7 +16,7 @@ export function useMyVideos(): Loadable<MyVideos> {
   const lessons = useMirror('lessons', { classId });
   const assignments = useMirror('videoAssignments', { classId });
   const records = useMirror('lessonProgress', { userId });
-  const waiting = useWaitingLessonActions();
+  const waiting = useWaitingActions('watch', 'bookmark');
 
   const videos = useMemo(() => {
     if (!lessons.data || !assignments.data || !records.data) return undefined;
@@ -43,22 +42,4 @@ export function useMyVideos(): Loadable<MyVideos> {
   ]);
 
   return derived([lessons, assignments, records], videos);
-}
-
-function ignoreChanges(): () => void {
-  return () => undefined;
-}
-
-/** Rests while its screen is covered, so that a playing lesson does not redraw the lists under it. */
-function useWaitingLessonActions(): ActionOf<'watch' | 'bookmark'>[] {
-  const { state } = useSession().outbox;
-  const subscribe = useIsFocused() ? state.subscribe : ignoreChanges;
-  const entries = useSyncExternalStore(subscribe, () => state.getState().entries);
-  return useMemo(
-    () =>
-      entries
-        .map(({ action }) => action)
-        .filter((action) => action.kind === 'watch' || action.kind === 'bookmark'),
-    [entries],
-  );
 }
