@@ -8,9 +8,9 @@ export function moveProgress(db: Firestore, userId: string): Promise<void> {
     const user = readOne('users', await transaction.get(db.collection('users').doc(userId)));
     if (!user) return;
     const { classId } = user;
-    const progress = await transaction.get(
-      db.collection('lessonProgress').where('userId', '==', userId).select('classId'),
-    );
+    // The lock on the user holds off their syncs. Locking this query too makes classmates collide.
+    const records = db.collection('lessonProgress').where('userId', '==', userId);
+    const progress = await records.select('classId').get();
     for (const { ref } of progress.docs.filter((record) => record.get('classId') !== classId)) {
       transaction.update(ref, storedFields('lessonProgress', { classId }));
     }
