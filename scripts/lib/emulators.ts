@@ -28,7 +28,7 @@ async function prepareFunctions(folder: string, watch: boolean): Promise<void> {
   if (watch) await bundler.watch();
 }
 
-async function writeConfig(folder: string, { host, ports }: Backend): Promise<void> {
+async function writeConfig(folder: string, { host, ports }: Backend, hub: number): Promise<void> {
   const config = {
     firestore: { rules: resolve(deployed.firestore.rules) },
     functions: { source: 'functions', runtime: deployed.functions.runtime },
@@ -36,7 +36,7 @@ async function writeConfig(folder: string, { host, ports }: Backend): Promise<vo
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: await getPort() },
       functions: { host, port: ports.functions },
-      hub: { host: LOOPBACK, port: await getPort() },
+      hub: { host: LOOPBACK, port: hub },
       logging: { host: LOOPBACK, port: await getPort() },
       eventarc: { host: LOOPBACK, port: await getPort() },
       tasks: { host: LOOPBACK, port: await getPort() },
@@ -84,7 +84,8 @@ export async function startEmulators(backend: Backend, { watch = false } = {}): 
   requireEmulatorTools();
   const folder = temporaryFolder();
   await prepareFunctions(join(folder, 'functions'), watch);
-  await writeConfig(folder, backend);
+  const hub = await getPort();
+  await writeConfig(folder, backend, hub);
 
   const args = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
   const env = {
@@ -102,6 +103,7 @@ export async function startEmulators(backend: Backend, { watch = false } = {}): 
   Object.assign(process.env, {
     GCLOUD_PROJECT: PROJECT_ID,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${backend.ports.auth}`,
+    FIREBASE_EMULATOR_HUB: `${LOOPBACK}:${hub}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${backend.ports.firestore}`,
     SAYFA_PORTS: JSON.stringify(backend.ports),
   });
