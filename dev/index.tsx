@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { type ReactElement, use } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
@@ -7,6 +8,9 @@ import { App } from '@/app/App';
 import { AccountChooser } from './AccountChooser';
 import { createDevServices } from './devServices';
 import { forgetEarlierRun } from './forgetEarlierRun';
+import { keepLayoutOfCoveredScreens } from './preview/coveredScreens';
+
+if (Platform.OS === 'web') keepLayoutOfCoveredScreens();
 
 const services = createDevServices();
 const earlierRunForgotten = forgetEarlierRun(services.firebase.auth);
