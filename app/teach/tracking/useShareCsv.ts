@@ -18,19 +18,22 @@ export function useShareCsv(
   const { files } = useServices();
   const { today, dayOf } = useDates();
 
-  function cellsOf(row: TrackingRow): Record<string, string | number> {
-    const { learner, lesson, assignment, progress } = row;
-    return {
-      [t('tracking.export.learner')]: learner.displayName,
-      [t('tracking.export.email')]: learner.email,
-      [t('videos.lesson')]: lesson.title,
-      [t('lessonEditor.assignment.assignedOn')]: assignment.assignedOn,
-      [t('lessonEditor.assignment.dueOn')]: assignment.dueOn,
-      [t('tracking.friday')]: t(assignment.isFriday ? 'tracking.export.yes' : 'tracking.export.no'),
-      [t('tracking.export.standing')]: t(`tracking.standings.${row.standing}`),
-      [t('tracking.export.percent')]: row.percent,
-      [t('tracking.export.completedOn')]: progress?.completedAt ? dayOf(progress.completedAt) : '',
-    };
+  /** A term has thousands of rows, so each word is translated once, ahead of them. */
+  function tableOf(rows: TrackingRow[]): Record<string, string | number>[] {
+    const words = t('tracking', { returnObjects: true });
+    const dates = t('lessonEditor.assignment', { returnObjects: true });
+    const lessonWord = t('videos.lesson');
+    return rows.map(({ learner, lesson, assignment, progress, standing, percent }) => ({
+      [words.export.learner]: learner.displayName,
+      [words.export.email]: learner.email,
+      [lessonWord]: lesson.title,
+      [dates.assignedOn]: assignment.assignedOn,
+      [dates.dueOn]: assignment.dueOn,
+      [words.friday]: assignment.isFriday ? words.export.yes : words.export.no,
+      [words.export.standing]: words.standings[standing],
+      [words.export.percent]: percent,
+      [words.export.completedOn]: progress?.completedAt ? dayOf(progress.completedAt) : '',
+    }));
   }
 
   return useTask(async () => {
@@ -42,7 +45,7 @@ export function useShareCsv(
     await files.share({
       name: t('tracking.export.fileName', { name, day: today }),
       mimeType: 'text/csv',
-      text: csvForExcel(rows.map(cellsOf), getLocales()[0].decimalSeparator),
+      text: csvForExcel(tableOf(rows), getLocales()[0].decimalSeparator),
     });
   });
 }
