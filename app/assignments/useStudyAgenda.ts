@@ -25,9 +25,10 @@ export function useStudyAgenda(): Loadable<StudyAgenda> {
   const sources = [assignments, submissions];
   if (!assignments.data || !submissions.data) return derived<StudyAgenda>(sources, undefined);
 
+  const byAssignment = new Map(submissions.data.map((found) => [found.assignmentId, found]));
   function withAnswers(assignment: StudyAssignment): Work {
-    const submission = submissions.data?.find(({ assignmentId }) => assignmentId === assignment.id);
-    return workOn(assignment, submission ?? null, readDraft(storage, assignment.id));
+    const submission = byAssignment.get(assignment.id) ?? null;
+    return workOn(assignment, submission, readDraft(storage, assignment.id));
   }
 
   const agenda = currentStudyAssignment(assignments.data, submissions.data, { today, joinedOn });
