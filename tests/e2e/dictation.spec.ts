@@ -97,8 +97,8 @@ test('a clip that a teacher records can be played once it is saved', async ({ op
   await page.getByRole('button', { name: 'Save' }).click();
 
   await page.getByRole('button', { name: 'Good morning' }).click();
-  await page.getByRole('button', { name: 'Play: Listen back' }).click();
-  await expect(page.getByRole('button', { name: 'Pause: Listen back' })).toBeVisible();
+  await page.getByRole('button', { name: /^Play: Clip/ }).click();
+  await expect(page.getByRole('button', { name: /^Pause: Clip/ })).toBeVisible();
 });
 
 test("a teacher opens a learner's diff", async ({ openApp }) => {
