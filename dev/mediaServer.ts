@@ -6,6 +6,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { MediaTrouble } from './FakeMediaStore';
 
+export function uploadAt(uploadsFolder: string, path: string[]): string {
+  // Starting from the root leaves `..` nowhere to climb.
+  return join(uploadsFolder, join('/', ...path));
+}
+
 /**
  * The server behind `FakeMediaStore`. Every client sees the same files, but under an address of
  * its own, so that trouble asked for by one leaves the others alone.
@@ -14,11 +19,6 @@ export function mediaServer(uploadsFolder: string): Express {
   const troubles = new Map<string, MediaTrouble>();
   const mimeTypes = new Map<string, string>();
   const server = express().use(cors());
-
-  function uploadAt(path: string[]): string {
-    // Starting from the root leaves `..` nowhere to climb.
-    return join(uploadsFolder, join('/', ...path));
-  }
 
   server.post('/:client/trouble', express.json({ type: '*/*' }), ({ params, body }, response) => {
     troubles.set(params.client, body);
@@ -43,7 +43,7 @@ export function mediaServer(uploadsFolder: string): Express {
   server
     .route('/:client/files/*path')
     .put(async (request, response) => {
-      const file = uploadAt(request.params.path);
+      const file = uploadAt(uploadsFolder, request.params.path);
       const unfinished = `${file}.part`;
       const write = request.query.first === 'true' ? writeFile : appendFile;
       await mkdir(dirname(file), { recursive: true });
@@ -53,7 +53,7 @@ export function mediaServer(uploadsFolder: string): Express {
       response.sendStatus(204);
     })
     .delete(async ({ params }, response) => {
-      await rm(uploadAt(params.path), { force: true });
+      await rm(uploadAt(uploadsFolder, params.path), { force: true });
       response.sendStatus(204);
     });
 

@@ -12,7 +12,7 @@ import { createLogins } from '@/dev/createLogins';
 import { runScheduledJobs } from '@/dev/scheduledJobs';
 
 import { startBackend } from './lib/backend';
-import { runScript, start } from './lib/lifecycle';
+import { runScript, start, temporaryFolder } from './lib/lifecycle';
 
 const USUAL_PORTS = { auth: 9099, firestore: 8080, functions: 5001, media: 9199 };
 const EVERY_INTERFACE = '0.0.0.0';
@@ -35,7 +35,6 @@ async function loadSchool(): Promise<void> {
   initializeApp({ projectId: PROJECT_ID });
   await createLogins(getAuth(), TEST_ACCOUNTS);
   await loadCourse(getFirestore(), Date.now());
-  runScheduledJobs(getFirestore());
 }
 
 function metroAnswers(): Promise<boolean> {
@@ -70,13 +69,16 @@ runScript(async () => {
     throw new Error(`Port ${metroPort} is busy. Name another: PORT=${metroPort + 1} npm run dev`);
   }
   console.log('Starting the emulators and loading the sample course…');
+  const uploadsFolder = temporaryFolder();
   const ports = await startBackend({
     host: forPhone ? EVERY_INTERFACE : LOOPBACK,
     preferredPorts: USUAL_PORTS,
     watch: true,
+    uploadsFolder,
   });
   const metroExit = startMetro(ports);
   await loadSchool();
+  runScheduledJobs(getFirestore(), getAuth(), uploadsFolder);
   await Promise.race([announce(ports), metroExit]);
   return metroExit;
 });
