@@ -31,6 +31,18 @@ const firebaseForNode = Object.fromEntries(
 
 const librariesToCompile = ['@?react-native', '@?expo', '@react-navigation', '@firebase/firestore'];
 
+const FLOW = { syntax: 'flow', jsx: true, all: true, enums: true, components: true };
+
+/** SWC in place of jest-expo's Babel, which needs over a minute for each platform with no cache. */
+function compilerFor(platform, parser) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': `'${platform}'` } } },
+  };
+  return ['@swc/jest', { jsc: { parser, transform }, sourceMaps: true }];
+}
+
 function phoneProject(platform) {
   return {
     id: `sayfa-${platform}`,
@@ -39,8 +51,8 @@ function phoneProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     testEnvironment: '<rootDir>/tests/support/phone/environment.js',
     transform: {
-      '@firebase/firestore': '@swc/jest',
-      '\\.[jt]sx?$': ['<rootDir>/tests/support/phone/transformer.js', { platform }],
+      '\\.tsx?$': compilerFor(platform, { syntax: 'typescript', tsx: true }),
+      '\\.[jt]sx?$': compilerFor(platform, FLOW),
     },
     transformIgnorePatterns: [`/node_modules/(?!${librariesToCompile.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
