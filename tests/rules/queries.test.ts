@@ -1,11 +1,4 @@
-import {
-  getCountFromServer,
-  getDocsFromServer,
-  orderBy,
-  query,
-  Timestamp,
-  where,
-} from 'firebase/firestore';
+import { getCount, getDocs, orderBy, query, Timestamp, where } from 'firebase/firestore/lite';
 
 import { fieldOverrides, indexes } from '@/firestore.indexes.json';
 
@@ -90,20 +83,20 @@ function build({ person, name, equal, order }) {
 }
 
 test.each(QUERIES)('$person may query $title', async (appQuery) => {
-  expect(await isAllowed(getDocsFromServer(build(appQuery)))).toBe(true);
+  expect(await isAllowed(getDocs(build(appQuery)))).toBe(true);
 });
 
 test('a learner may ask for the sentences that changed since a cursor', async () => {
   const sinceCursor = where('updatedAt', '>', Timestamp.fromMillis(0));
   const changed = query(queryAs('learner', 'sentences', { classId }), sinceCursor);
 
-  expect(await isAllowed(getDocsFromServer(changed))).toBe(true);
+  expect(await isAllowed(getDocs(changed))).toBe(true);
 });
 
 test("a learner may count the rows of their class's leaderboard", async () => {
   const rows = queryAs('learner', 'leaderboard', { classId });
 
-  expect(await isAllowed(getCountFromServer(rows))).toBe(true);
+  expect(await isAllowed(getCount(rows))).toBe(true);
 });
 
 // The emulator answers without indexes, so a missing one would show only in production.

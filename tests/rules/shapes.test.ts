@@ -1,4 +1,4 @@
-import { Bytes, Timestamp } from 'firebase/firestore';
+import { Bytes, Timestamp } from 'firebase/firestore/lite';
 
 import { canCreate, canSet, canUpdate } from './support/attempts';
 import { collectionPath, sample } from './support/samples';

@@ -1,4 +1,4 @@
-import { deleteField } from 'firebase/firestore';
+import { deleteField } from 'firebase/firestore/lite';
 
 import { LANGUAGES } from '@/domain/documents/people';
 import { TOPICS } from '@/domain/documents/videos';

@@ -1,4 +1,4 @@
-import { doc, writeBatch } from 'firebase/firestore';
+import { doc, writeBatch } from 'firebase/firestore/lite';
 
 import { canCreate, canDelete, canSet, canUpdate, isAllowed, whoCan } from './support/attempts';
 import { sample } from './support/samples';

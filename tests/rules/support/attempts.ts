@@ -4,13 +4,13 @@ import {
   collection,
   deleteDoc,
   doc,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import type { CollectionName } from '@/domain/collections';
 
@@ -37,7 +37,7 @@ export async function whoCan(attempt: (person: Person) => Promise<boolean>) {
 }
 
 export function canGet(person: Person, path: string) {
-  return isAllowed(getDocFromServer(doc(databaseOf(person), path)));
+  return isAllowed(getDoc(doc(databaseOf(person), path)));
 }
 
 export function queryAs(person: Person, path: string, equal: object) {
@@ -48,7 +48,7 @@ export function queryAs(person: Person, path: string, equal: object) {
 }
 
 export function canList(person: Person, path: string, equal = {}) {
-  return isAllowed(getDocsFromServer(queryAs(person, path, equal)));
+  return isAllowed(getDocs(queryAs(person, path, equal)));
 }
 
 export function canSet(person: Person, path: string, fields: object) {

@@ -1,4 +1,4 @@
-import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 
 import { type CollectionName, type DocumentOf, isMirrored } from '@/domain/collections';
 

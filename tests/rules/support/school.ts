@@ -1,7 +1,14 @@
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setLogLevel,
+  writeBatch,
+} from 'firebase/firestore/lite';
 
 import { COLLECTIONS, sample, samplePath } from './samples';
 
@@ -20,28 +27,33 @@ export const PEOPLE = [
 /** A `newcomer` has signed in, but has no user document. */
 export type Person = (typeof PEOPLE)[number] | 'newcomer';
 
+// Test files run side by side, each in a project of its own.
+const projectId = `demo-sayfa-rules-${process.env.JEST_WORKER_ID}`;
+
 let environment: RulesTestEnvironment;
 const databases = new Map();
 
-export function databaseOf(person: Person) {
-  if (!databases.has(person)) {
-    const context =
-      person === 'signedOut'
-        ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(person);
-    databases.set(person, context.firestore());
+/** The Lite SDK makes plain requests. The emulator sometimes garbles the full SDK's gRPC stream. */
+function connect(name: string, mockUserToken?: string | { sub: string }) {
+  if (!databases.has(name)) {
+    const database = getFirestore(initializeApp({ projectId }, name));
+    const { host, port } = environment.emulators.firestore;
+    connectFirestoreEmulator(database, host, port, { mockUserToken });
+    databases.set(name, database);
   }
-  return databases.get(person);
+  return databases.get(name);
+}
+
+export function databaseOf(person: Person) {
+  return connect(person, person === 'signedOut' ? undefined : { sub: person });
 }
 
 /** Writes documents, by path, as the server does: past the rules. */
 export function store(documents: Record<string, object>) {
-  return environment.withSecurityRulesDisabled((context) => {
-    const database = context.firestore();
-    const batch = writeBatch(database);
-    for (const [path, fields] of Object.entries(documents)) batch.set(doc(database, path), fields);
-    return batch.commit();
-  });
+  const database = connect('server', 'owner');
+  const batch = writeBatch(database);
+  for (const [path, fields] of Object.entries(documents)) batch.set(doc(database, path), fields);
+  return batch.commit();
 }
 
 export function aUser(role: string, classId: string | null) {
@@ -67,14 +79,12 @@ export async function openSchool() {
   // The SDK logs every refused write, and most writes here are meant to be refused.
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    // Test files run side by side, each in a project of its own.
-    projectId: `demo-sayfa-rules-${process.env.JEST_WORKER_ID}`,
+    projectId,
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
   await resetSchool();
 }
 
 export async function closeSchool() {
-  databases.clear();
   await environment.cleanup();
 }
