@@ -1,5 +1,5 @@
 import { aClass, aLearner, aListeningItem, readWhere } from '../support';
-import { expect, test } from '../support/browser';
+import { chooseFile, expect, test } from '../support/browser';
 import { easyToFind, rowOf } from '../support/clips';
 
 test('two right answers of three score 67% and earn five coins', async ({ openApp }) => {
@@ -31,9 +31,7 @@ test('a teacher makes a listening exercise from an audio file', async ({ openApp
   await page.getByRole('button', { name: /^Listening/ }).click();
   await page.getByRole('button', { name: 'New clip' }).click();
 
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose file: Audio' }).click();
-  await (await chooser).setFiles('dev/media/listening-shopping.m4a');
+  await chooseFile(page, 'Choose file: Audio', 'dev/media/listening-shopping.m4a');
   await expect(page.getByRole('button', { name: 'Play: Listen back' })).toBeVisible();
   await page.getByLabel('Title').fill('Shopping');
   await page.getByLabel('Question', { exact: true }).fill('What does he buy?');

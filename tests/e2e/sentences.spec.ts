@@ -1,5 +1,5 @@
 import { aClass, readWhere } from '../support';
-import { expect, test } from '../support/browser';
+import { chooseFile, expect, test } from '../support/browser';
 
 test('a CSV file longer than one batch is imported whole', async ({ openApp }) => {
   const { id: classId, teacher } = await aClass();
@@ -12,10 +12,7 @@ test('a CSV file longer than one batch is imported whole', async ({ openApp }) =
   await page.getByRole('button', { name: 'Sentences' }).click();
   await page.getByRole('button', { name: 'Import' }).click();
 
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a CSV or .xlsx file' }).click();
-  const chooser = await choosing;
-  await chooser.setFiles({
+  await chooseFile(page, 'Choose a CSV or .xlsx file', {
     name: 'book.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(rows.join('\r\n')),

@@ -1,5 +1,5 @@
 import { aClass, aLearner, aLesson, aVideoAssignment, readWhere } from '../support';
-import { expect, test } from '../support/browser';
+import { chooseFile, expect, test } from '../support/browser';
 
 const VIDEO = { videoUrl: 'sample/lesson-am-is-are.mp4', durationSec: 33 };
 const VIDEO_FILE = 'dev/media/lesson-am-is-are.mp4';
@@ -22,9 +22,7 @@ async function startNewLesson(page) {
 }
 
 async function chooseVideo(page) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose video').click();
-  await (await chooser).setFiles(VIDEO_FILE);
+  await chooseFile(page, 'Choose video', VIDEO_FILE);
   await expect(page.getByText('0:33')).toBeVisible();
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { reminderAt } from '@/domain/study/reminderTime';
 
@@ -11,11 +11,7 @@ import {
   readWhere,
   save,
 } from '../support';
-import { passTime, press, renderApp } from '../support/phone';
-
-async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { fill, passTime, press, renderApp } from '../support/phone';
 
 async function openLibraryAs(teacher) {
   const app = await renderApp({ as: teacher });
@@ -32,7 +28,7 @@ describe('a learner', () => {
     await press('Start');
     await app.goOffline();
 
-    await type('Your answer', 'She i');
+    await fill('Your answer', 'She i');
     await app.restart();
     await press('Continue');
 
@@ -131,11 +127,11 @@ describe('a teacher', () => {
     await openLibraryAs(teacher);
 
     await press('New assignment');
-    await type('Title', 'Unit 2');
+    await fill('Title', 'Unit 2');
     await press('Add a question');
-    await type('Question text', 'We ___ friends.');
-    await type('Option A', 'is');
-    await type('Option C', 'are');
+    await fill('Question text', 'We ___ friends.');
+    await fill('Option A', 'is');
+    await fill('Option C', 'are');
     await press('C', 'radio');
     await press('Record: Turkish audio');
     await press(/^Stop/);

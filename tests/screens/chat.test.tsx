@@ -5,21 +5,17 @@ import { supportThreadId } from '@/domain/ids';
 
 import { aMessage, messagesIn, threadOf } from '../functions/chat/messages';
 import { aLearner, aWaitingLearner, read } from '../support';
-import { renderApp } from '../support/phone';
+import { fill, press, renderApp } from '../support/phone';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openChat(name) {
-  fireEvent.press(await screen.findByRole('tab', { name: /^Chat/ }));
+  await press(/^Chat/, 'tab');
   await press(name);
 }
 
 async function type(text) {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  await fill('Message', text);
 }
 
 async function send(text) {
@@ -52,7 +48,7 @@ test('a learner who waits for a class can write to support', async () => {
 test('a teacher starts a chat with a learner who has never written', async () => {
   const learner = await aLearner({ displayName: 'Işıl Çetin' });
   await renderApp({ as: learner.teacher });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Chat' }));
+  await press('Chat', 'tab');
   await screen.findByText('No chats yet');
 
   fireEvent.press(screen.getByText('New chat'));

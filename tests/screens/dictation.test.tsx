@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { aClass, aDictationItem, aLearner, read, readWhere } from '../support';
 import { easyToFind, rowOf } from '../support/clips';
-import { audio, press, renderApp } from '../support/phone';
+import { audio, fill, press, renderApp } from '../support/phone';
 
 async function openFromHome(clip) {
   await press('Practice', 'tab');
@@ -159,7 +159,7 @@ test('a transcript with no words is refused', async () => {
   await openLibrary((await aClass()).teacher);
   await press('New clip');
 
-  fireEvent.changeText(await screen.findByLabelText('Transcript'), '… ?!');
+  await fill('Transcript', '… ?!');
   await press('Save');
 
   expect(await screen.findByText('Write at least one word.')).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { DAY_MS, mondayOf } from '@/domain/classTime';
 import type { LeaderboardRow } from '@/domain/documents/coins';
 
 import { aLearner, aSentence, daysFromToday, freshId, type Learner, save } from '../support';
-import { passTime, renderApp } from '../support/phone';
+import { passTime, press, renderApp } from '../support/phone';
 
 /** A row in the learner's class, whose coins were all earned this week. */
 function aRow({ classId }: Learner, fields: Partial<LeaderboardRow>) {
@@ -94,7 +94,7 @@ test("all time counts past weeks' coins", async () => {
   await renderApp({ as: learner });
   await openLeaderboard();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'All time' }));
+  await press('All time', 'radio');
 
   expect(await screen.findByLabelText('Rank 1, You, 90 coins')).toBeOnTheScreen();
 });

@@ -13,14 +13,10 @@ import {
   SAMPLE,
   save,
 } from '../support';
-import { renderApp } from '../support/phone';
+import { press, renderApp } from '../support/phone';
 
 function pushWith(permission) {
   return Object.assign(new FakePushService(), { permission });
-}
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 function untilUserHas({ id }, fields) {

@@ -1,19 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { privacyNotice } from '@/legal/privacyNotice';
 import { storeEntry } from '@/services/outboxStorage';
 import { openStorage } from '@/services/storage';
 
 import { aLearner, aSentence, freshId, type Learner, read } from '../support';
-import { renderApp } from '../support/phone';
-
-async function press(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { fill, press, renderApp } from '../support/phone';
 
 async function openProfile() {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await press('Profile', 'tab');
 }
 
 function findSignInScreen() {
@@ -65,7 +61,7 @@ test('a new name shows on Profile', async () => {
   await openProfile();
 
   await press('Change your name');
-  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Işıl Çetin');
+  await fill('Your name', 'Işıl Çetin');
   await press('Save');
 
   expect(await screen.findByText('Işıl Çetin')).toBeOnTheScreen();
@@ -75,7 +71,7 @@ test('the privacy notice follows the chosen language', async () => {
   await renderApp({ as: await aLearner() });
   await openProfile();
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Türkçe' }));
+  await press('Türkçe', 'radio');
   await press('Gizlilik bildirimi');
 
   expect(await screen.findByText(privacyNotice.tr[0].heading)).toBeOnTheScreen();

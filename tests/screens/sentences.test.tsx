@@ -7,30 +7,22 @@ import { NoConnectionError } from '@/services/errors';
 
 import { wrongAnswer } from '../fixtures/actions';
 import { aClass, aLearner, aSentence, read, readWhere } from '../support';
-import { audio, renderApp } from '../support/phone';
+import { audio, fill, press, renderApp } from '../support/phone';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const GOOD_ROW = '12;Yes, I ___ tea.;like;likes;liking;is;Evet, çayı severim.';
 
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-async function type(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function openAsTeacher({ teacher }, section: RegExp) {
   const app = await renderApp({ as: teacher });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Teach' }));
+  await press('Teach', 'tab');
   await press(section);
   return app;
 }
 
 async function checkRows(rows: string[]) {
   await press('Import');
-  await type('Or paste rows', rows.join('\n'));
+  await fill('Or paste rows', rows.join('\n'));
   await press('Check rows');
 }
 
@@ -38,13 +30,13 @@ test('a new sentence is listed under its page', async () => {
   await openAsTeacher(await aClass(), /Sentences/);
 
   await press('Add');
-  await type('Book page', '7');
-  await type('Sentence', 'She _____ a doctor.');
-  await type('Answer', 'is');
-  await type('Wrong option 1', 'am');
-  await type('Wrong option 2', 'are');
-  await type('Wrong option 3', 'be');
-  await type('Turkish meaning', 'O bir doktor.');
+  await fill('Book page', '7');
+  await fill('Sentence', 'She _____ a doctor.');
+  await fill('Answer', 'is');
+  await fill('Wrong option 1', 'am');
+  await fill('Wrong option 2', 'are');
+  await fill('Wrong option 3', 'be');
+  await fill('Turkish meaning', 'O bir doktor.');
   await press('Save');
 
   expect(await screen.findByRole('heading', { name: 'Page 7' })).toBeOnTheScreen();
@@ -57,7 +49,7 @@ test('the editor refuses a wrong option that repeats the answer', async () => {
   await openAsTeacher(schoolClass, /Sentences/);
   await press(/I drink tea/);
 
-  await type('Wrong option 2', ' Tea');
+  await fill('Wrong option 2', ' Tea');
   await press('Save');
 
   expect(await screen.findByText('The four options must all be different.')).toBeOnTheScreen();

@@ -1,11 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { aClass, aLearner, aNewUser, aWaitingLearner, read } from '../support';
-import { renderApp } from '../support/phone';
-
-async function press(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { fill, press, renderApp } from '../support/phone';
 
 function findHomeOf(name: string) {
   return screen.findByRole('heading', { name: new RegExp(name) });
@@ -16,7 +12,7 @@ test('the first sign-in asks for a name and a level', async () => {
   await renderApp({ signsInAs: newcomer });
 
   await press('Continue with Google');
-  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Işıl Çetin');
+  await fill('Your name', 'Işıl Çetin');
   fireEvent.press(screen.getByRole('radio', { name: 'B1' }));
   await press('Continue');
 

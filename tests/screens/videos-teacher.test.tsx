@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, mondayOf } from '@/domain/classTime';
 
@@ -11,15 +11,15 @@ import {
   read,
   readWhere,
 } from '../support';
-import { pickDay, renderApp } from '../support/phone';
+import { fill, pickDay, press, renderApp } from '../support/phone';
 
-async function press(...names) {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+async function pressEach(...names) {
+  for (const name of names) await press(name);
 }
 
 async function openTracking(teacher) {
   const app = await renderApp({ as: teacher });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Videos' }));
+  await press('Videos', 'tab');
   return app;
 }
 
@@ -29,7 +29,7 @@ test('a lesson assigned on a Friday becomes a Friday assignment', async () => {
   const friday = addDays(mondayOf(daysFromToday(14)), 4);
   await openTracking(schoolClass.teacher);
 
-  await press('Assign a lesson', /The verb to be/, 'Assign to the class', /^Assigned on/);
+  await pressEach('Assign a lesson', /The verb to be/, 'Assign to the class', /^Assigned on/);
   await pickDay(friday);
   await press('Assign');
 
@@ -46,7 +46,7 @@ test('the due date can be changed after a reminder has gone out', async () => {
   });
   await openTracking(teacher);
 
-  await press(/The verb to be/, 'Change assignment', /^Due on/);
+  await pressEach(/The verb to be/, 'Change assignment', /^Due on/);
   await pickDay(daysFromToday(9));
   await press('Save');
 
@@ -59,7 +59,7 @@ test('a withdrawn assignment leaves the list', async () => {
   await aVideoAssignment(await aLesson(schoolClass));
   await openTracking(teacher);
 
-  await press(/The verb to be/, 'Change assignment', 'Withdraw assignment', 'Withdraw');
+  await pressEach(/The verb to be/, 'Change assignment', 'Withdraw assignment', 'Withdraw');
 
   expect(await screen.findByText('No video assignments yet')).toBeOnTheScreen();
 });
@@ -69,8 +69,8 @@ test("editing a lesson's notes leaves the rest of it as it was", async () => {
   const lesson = await aLesson(schoolClass);
   await openTracking(schoolClass.teacher);
 
-  await press('Assign a lesson', /The verb to be/, 'Edit lesson');
-  fireEvent.changeText(await screen.findByLabelText('Notes'), 'I am\nYou are');
+  await pressEach('Assign a lesson', /The verb to be/, 'Edit lesson');
+  await fill('Notes', 'I am\nYou are');
   await press('Save');
 
   await screen.findByText('Saved');
@@ -82,7 +82,7 @@ test('deleting a lesson withdraws its assignments', async () => {
   const { id } = await aVideoAssignment(await aLesson(schoolClass));
   await openTracking(schoolClass.teacher);
 
-  await press('Assign a lesson', /The verb to be/, 'Delete lesson', 'Delete');
+  await pressEach('Assign a lesson', /The verb to be/, 'Delete lesson', 'Delete');
 
   await screen.findByText('No lessons yet');
   expect(await read('videoAssignments', id)).toMatchObject({ deleted: true });
@@ -93,7 +93,7 @@ test('the reminder can be sent once a day', async () => {
   await aVideoAssignment(await aLesson(schoolClass));
   await openTracking(teacher);
 
-  await press(/The verb to be/, 'Remind 1 learner');
+  await pressEach(/The verb to be/, 'Remind 1 learner');
 
   expect(await screen.findByRole('button', { name: 'Reminded today' })).toBeDisabled();
 });
@@ -106,7 +106,7 @@ test("a learner's history shows a lesson finished after its due day as late", as
   await learner.sync([{ kind: 'watch', lessonId: lesson.id, ...played }]);
   await openTracking(learner.teacher);
 
-  await press(/The verb to be/, /Elif Yılmaz/);
+  await pressEach(/The verb to be/, /Elif Yılmaz/);
 
   expect(await screen.findByText('1 of 1 watched')).toBeOnTheScreen();
   expect(screen.getByText('Late')).toBeOnTheScreen();

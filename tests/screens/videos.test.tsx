@@ -1,17 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { recordId } from '@/domain/ids';
 import { PATIENCE_MS } from '@/services/connection';
 
 import { aLearner, aLesson, aVideoAssignment, daysFromToday, read } from '../support';
-import { renderApp, video } from '../support/phone';
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { press, renderApp, video } from '../support/phone';
 
 async function openVideos() {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Videos' }));
+  await press('Videos', 'tab');
   await screen.findByText('All lessons');
 }
 
@@ -138,7 +134,7 @@ test('a speed chosen during a pause is set only when the video plays again', asy
   await press('Pause');
 
   await press('Speed: 1×');
-  fireEvent.press(await screen.findByRole('radio', { name: '0.75×' }));
+  await press('0.75×', 'radio');
   expect(player.playbackRate).toBe(1);
 
   await press('Play');
@@ -191,7 +187,7 @@ test('a lesson saved offline is under Saved at once', async () => {
   await press(/The verb to be/);
   await press('Save lesson');
   await press('Back');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Saved' }));
+  await press('Saved', 'radio');
 
   expect(await screen.findByRole('button', { name: /The verb to be/ })).toBeOnTheScreen();
 });

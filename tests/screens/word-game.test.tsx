@@ -5,14 +5,10 @@ import { getAvailableVoicesAsync } from 'expo-speech';
 
 import { aMusicTrack, aSentence, freshId, SAMPLE } from '../support';
 import { aLearnerWithSentences } from '../support/coursebook';
-import { audio, finishSpeaking, renderApp, speak } from '../support/phone';
-
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+import { audio, finishSpeaking, press, renderApp, speak } from '../support/phone';
 
 async function choose(name: string) {
-  fireEvent.press(await screen.findByRole('radio', { name: new RegExp(name) }));
+  await press(new RegExp(name), 'radio');
 }
 
 async function play(words: string[]) {

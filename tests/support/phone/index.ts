@@ -1,7 +1,7 @@
 export { passTime } from './clock';
+export { fill, press } from './gestures';
 export { audio } from './mocks/audio';
 export { pickDay } from './mocks/datePicker';
 export { finishSpeaking, speak } from './mocks/speech';
 export { video } from './mocks/video';
-export { press } from './press';
 export { renderApp } from './renderApp';
