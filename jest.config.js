@@ -4,6 +4,8 @@ const sharedModules = {
     '@react-native-async-storage/async-storage/jest/async-storage-mock',
 };
 
+const emulatorSetUp = '<rootDir>/tests/support/setUp.ts';
+
 function nodeProject(displayName, testMatch) {
   return {
     displayName,
@@ -45,7 +47,6 @@ function compilerFor(platform, parser) {
 
 function phoneProject(platform) {
   return {
-    id: `sayfa-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
@@ -56,7 +57,7 @@ function phoneProject(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${librariesToCompile.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUp.ts'],
+    setupFilesAfterEnv: [emulatorSetUp, '<rootDir>/tests/support/phone/setUp.ts'],
     moduleNameMapper: { ...sharedModules, ...firebaseForNode },
   };
 }
@@ -64,10 +65,14 @@ function phoneProject(platform) {
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     nodeProject('unit', ['<rootDir>/**/*.test.ts', '!**/tests/{rules,functions,screens}/**']),
     nodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
-    nodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+    {
+      ...nodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+      setupFilesAfterEnv: [emulatorSetUp],
+    },
     phoneProject('ios'),
     phoneProject('android'),
   ],

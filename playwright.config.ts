@@ -1,5 +1,21 @@
 import { defineConfig } from '@playwright/test';
 
+const UNWANTED_FEATURES = [
+  // Every new window would start two more processes for these, at a second of CPU a test.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, so it repeats those that call out or hold up a page.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
@@ -21,6 +37,7 @@ export default defineConfig({
         '--use-fake-ui-for-media-stream',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
         '--disable-gpu',
+        `--disable-features=${UNWANTED_FEATURES}`,
       ],
     },
   },

@@ -6,15 +6,19 @@ import { runScript, start, temporaryFolder } from './lib/lifecycle';
 import { chromiumPath } from './lib/prerequisites';
 import { servePreview } from './lib/preview';
 
-const JEST_PROJECTS: Record<string, string[]> = {
-  unit: ['unit'],
-  rules: ['rules'],
-  functions: ['functions'],
-  screens: ['ios', 'android'],
-  ios: ['ios'],
-  android: ['android'],
+/** The projects of each Jest run. The server's tests run apart, as its jobs touch everyone's data. */
+const JEST_RUNS: Record<string, string[][]> = {
+  unit: [['unit']],
+  rules: [['rules']],
+  functions: [['functions']],
+  screens: [['ios', 'android']],
+  ios: [['ios']],
+  android: [['android']],
   e2e: [],
-  all: ['unit', 'rules', 'functions', 'ios', 'android'],
+  all: [
+    ['unit', 'rules', 'functions'],
+    ['ios', 'android'],
+  ],
 };
 
 type Tally = { exitCode: number; passed: number; failed: number };
@@ -50,8 +54,8 @@ async function runPlaywright(previewUrl: string): Promise<Tally> {
 }
 
 runScript(async () => {
-  const projects = JEST_PROJECTS[layer];
-  if (!projects) throw new Error(`There is no test layer named ${layer}.`);
+  const jestRuns = JEST_RUNS[layer];
+  if (!jestRuns) throw new Error(`There is no test layer named ${layer}.`);
   const inBrowser = layer === 'e2e' || layer === 'all';
   if (inBrowser) process.env.CHROMIUM = chromiumPath();
 
@@ -61,7 +65,7 @@ runScript(async () => {
   ]);
 
   const tallies: Tally[] = [];
-  if (projects.length > 0) tallies.push(await runJest(projects));
+  for (const projects of jestRuns) tallies.push(await runJest(projects));
   if (previewUrl) tallies.push(await runPlaywright(previewUrl));
 
   const passed = tallies.reduce((total, tally) => total + tally.passed, 0);

@@ -1,8 +1,15 @@
-import { test as base, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+import {
+  test as base,
+  type BrowserContextOptions,
+  expect,
+  type FileChooser,
+  type Page,
+} from '@playwright/test';
 
 import type { Account } from '@/dev/accounts';
 
 import { backend, freshId } from './backend';
+import { stayClearOfMidnight } from './midnight';
 
 /** Opens the app in a browser context of its own: signed in as `person`, or signed out if null. */
 type OpenApp = (person: Account | null, options?: BrowserContextOptions) => Promise<Page>;
@@ -11,6 +18,7 @@ export { expect };
 
 export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, runTest) => {
+    await stayClearOfMidnight();
     const pages: Page[] = [];
     const uncaughtErrors: string[] = [];
 
@@ -41,4 +49,15 @@ export async function blockBackend(page: Page) {
     (url) => ports.includes(url.port),
     (route) => route.abort('internetdisconnected'),
   );
+}
+
+/** Taps the button that opens the file picker, and picks `file`. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (await chooser).setFiles(file);
 }

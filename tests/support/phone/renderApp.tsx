@@ -48,7 +48,6 @@ async function quit() {
 }
 
 beforeEach(async () => {
-  resetClock();
   setOnline(true);
   AppState.currentState = 'active';
   focusManager.setFocused(true);
@@ -58,6 +57,7 @@ beforeEach(async () => {
 });
 
 afterEach(quit);
+afterEach(resetClock);
 
 type Options = {
   /** Who is signed in when the app starts. */

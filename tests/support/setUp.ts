@@ -1,0 +1,3 @@
+import { stayClearOfMidnight } from './midnight';
+
+beforeEach(stayClearOfMidnight);
