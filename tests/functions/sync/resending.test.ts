@@ -1,5 +1,5 @@
-import { dictation, rightAnswer } from '@/tests/fixtures/actions';
-import { aDictationItem, aLearner, aSentence } from '@/tests/support';
+import { dictation, rightAnswer, watch } from '@/tests/fixtures/actions';
+import { aDictationItem, aLearner, aLesson, aSentence } from '@/tests/support';
 
 import { coinTotals } from './support';
 
