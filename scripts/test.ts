@@ -45,6 +45,13 @@ async function runJest(projects: string[]): Promise<Tally> {
   return { exitCode, passed: report.numPassedTests, failed };
 }
 
+async function startBackendAndRunJest(runs: string[][]): Promise<Tally[]> {
+  if (layer !== 'unit') await startBackend();
+  const tallies: Tally[] = [];
+  for (const projects of runs) tallies.push(await runJest(projects));
+  return tallies;
+}
+
 async function runPlaywright(previewUrl: string): Promise<Tally> {
   const reportFile = join(temporaryFolder(), 'playwright.json');
   const env = { ...process.env, PREVIEW_URL: previewUrl, PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile };
@@ -59,13 +66,8 @@ runScript(async () => {
   const inBrowser = layer === 'e2e' || layer === 'all';
   if (inBrowser) process.env.CHROMIUM = chromiumPath();
 
-  const [previewUrl] = await Promise.all([
-    inBrowser && servePreview(),
-    layer !== 'unit' && startBackend(),
-  ]);
-
-  const tallies: Tally[] = [];
-  for (const projects of jestRuns) tallies.push(await runJest(projects));
+  // With no cache the preview takes minutes to build on one core, so Jest does not wait for it.
+  const [previewUrl, tallies] = await Promise.all([inBrowser && servePreview(), startBackendAndRunJest(jestRuns)]);
   if (previewUrl) tallies.push(await runPlaywright(previewUrl));
 
   const passed = tallies.reduce((total, tally) => total + tally.passed, 0);
