@@ -57,14 +57,13 @@ function phoneProject(platform) {
     },
     transformIgnorePatterns: [`/node_modules/(?!${librariesToCompile.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: [emulatorSetUp, '<rootDir>/tests/support/phone/setUp.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUp.ts', emulatorSetUp],
     moduleNameMapper: { ...sharedModules, ...firebaseForNode },
   };
 }
 
 module.exports = {
   testTimeout: 90_000,
-  maxWorkers: 2,
   workerIdleMemoryLimit: '1GB',
   projects: [
     nodeProject('unit', ['<rootDir>/**/*.test.ts', '!**/tests/{rules,functions,screens}/**']),

@@ -107,6 +107,6 @@ export async function startEmulators(backend: Backend, { watch = false } = {}): 
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${backend.ports.auth}`,
     FIREBASE_EMULATOR_HUB: `${LOOPBACK}:${hub}`,
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${backend.ports.firestore}`,
-    SAYFA_PORTS: JSON.stringify(backend.ports),
+    SAYFA_PORTS: JSON.stringify([backend.ports]),
   });
 }

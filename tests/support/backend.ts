@@ -12,11 +12,23 @@ if (!process.env.SAYFA_PORTS) {
   throw new Error('These tests need the emulators: start them with `npm run test:LAYER`.');
 }
 
-export const backend = { host: LOOPBACK, ports: JSON.parse(process.env.SAYFA_PORTS) };
+// Each worker has emulators of its own. Playwright counts its workers from 0, and Jest from 1.
+const { JEST_WORKER_ID = 1, TEST_PARALLEL_INDEX } = process.env;
+const worker = TEST_PARALLEL_INDEX ?? Number(JEST_WORKER_ID) - 1;
+
+export const backend = { host: LOOPBACK, ports: JSON.parse(process.env.SAYFA_PORTS)[worker] };
+process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${backend.ports.auth}`;
+process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${backend.ports.firestore}`;
 
 const app = initializeApp({ projectId: PROJECT_ID });
 export const db = getFirestore(app);
 export const auth = getAuth(app);
+
+/** The emulator slows with every document, and with every listener that a closed app left in it. */
+export async function emptyDatabase() {
+  const database = `emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}/${database}`, { method: 'DELETE' });
+}
 
 export function freshId(): string {
   return randomUUID();

@@ -8,7 +8,7 @@ import {
 
 import type { Account } from '@/dev/accounts';
 
-import { backend, freshId } from './backend';
+import { backend, emptyDatabase, freshId } from './backend';
 import { stayClearOfMidnight } from './midnight';
 
 /** Opens the app in a browser context of its own: signed in as `person`, or signed out if null. */
@@ -18,6 +18,7 @@ export { expect };
 
 export const test = base.extend<{ openApp: OpenApp }>({
   openApp: async ({ browser }, runTest) => {
+    await emptyDatabase();
     await stayClearOfMidnight();
     const pages: Page[] = [];
     const uncaughtErrors: string[] = [];

@@ -1,3 +1,5 @@
+import { emptyDatabase } from './backend';
 import { stayClearOfMidnight } from './midnight';
 
+beforeAll(emptyDatabase);
 beforeEach(stayClearOfMidnight);

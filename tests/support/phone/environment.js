@@ -4,7 +4,7 @@ const { JSDOM } = require('jsdom');
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   timers = [];
   // Firestore's phone build talks through XMLHttpRequest, which Node lacks.
-  window = new JSDOM('', { url: `http://${process.env.FIRESTORE_EMULATOR_HOST}` }).window;
+  window = new JSDOM('', { url: 'http://localhost' }).window;
 
   async setup() {
     await super.setup();
