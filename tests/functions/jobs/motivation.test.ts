@@ -4,7 +4,6 @@ import { aClass, aLearner, db, readWhere } from '@/tests/support';
 
 import { aMotivationMessage } from './aMotivationMessage';
 
-// Years away, so that the job finds no other file's messages.
 const sendOn = '2041-03-05';
 const withPhone = { pushToken: 'phone', pushChannel: 'fcm' };
 

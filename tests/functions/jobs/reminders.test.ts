@@ -3,7 +3,6 @@ import { aClass, aLearner, aStudyAssignment, db } from '@/tests/support';
 
 import { messagesIn, threadOf } from '../chat/messages';
 
-// Years away, so that the job finds no other file's assignments.
 const dueOn = '2040-03-10';
 
 function runAt(istanbulTime) {
