@@ -54,7 +54,8 @@ async function startBackendsAndRunJest(projects: string[]): Promise<Tally[]> {
 async function runPlaywright(previewUrl: string): Promise<Tally> {
   const reportFile = join(temporaryFolder(), 'playwright.json');
   const env = { ...process.env, PREVIEW_URL: previewUrl, PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile };
-  const exitCode = await start('playwright', ['test', `--workers=${workers}`, ...filters], { env }).exitCode;
+  const exitCode = await start('playwright', ['test', `--workers=${workers}`, ...filters], { env })
+    .exitCode;
   const { stats, errors } = JSON.parse(readReport(reportFile));
   return { exitCode, passed: stats.expected, failed: stats.unexpected + errors.length };
 }
@@ -66,7 +67,10 @@ runScript(async () => {
   if (inBrowser) process.env.CHROMIUM = chromiumPath();
 
   // With no cache the preview takes minutes to build on one core, so Jest does not wait for it.
-  const [previewUrl, tallies] = await Promise.all([inBrowser && servePreview(), startBackendsAndRunJest(projects)]);
+  const [previewUrl, tallies] = await Promise.all([
+    inBrowser && servePreview(),
+    startBackendsAndRunJest(projects),
+  ]);
   if (previewUrl) tallies.push(await runPlaywright(previewUrl));
 
   const passed = tallies.reduce((total, tally) => total + tally.passed, 0);

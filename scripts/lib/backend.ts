@@ -7,7 +7,12 @@ import { startEmulators } from './emulators';
 import { temporaryFolder } from './lifecycle';
 import { serve } from './serve';
 
-type Options = { host?: string; preferredPorts?: Partial<BackendPorts>; watch?: boolean; uploadsFolder?: string };
+type Options = {
+  host?: string;
+  preferredPorts?: Partial<BackendPorts>;
+  watch?: boolean;
+  uploadsFolder?: string;
+};
 
 /** Starts the media server and the emulators, on the preferred ports or else on any free ones. */
 export async function startBackend({
