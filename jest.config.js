@@ -45,11 +45,11 @@ function compilerFor(platform, parser) {
   return ['@swc/jest', { jsc: { parser, transform }, sourceMaps: true }];
 }
 
-function phoneProject(platform) {
+function phoneProject(displayName, platform, testMatch) {
   return {
-    displayName: platform,
+    displayName,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.tsx'],
+    testMatch,
     testEnvironment: '<rootDir>/tests/support/phone/environment.js',
     transform: {
       '\\.tsx?$': compilerFor(platform, { syntax: 'typescript', tsx: true }),
@@ -62,6 +62,9 @@ function phoneProject(platform) {
   };
 }
 
+// To stay within its time, `npm test` runs every screen test as Android, and these as iOS too.
+const mainScreens = '**/tests/screens/{sign-in,word-game,dictation,videos,motivation}.test.tsx';
+
 module.exports = {
   testTimeout: 90_000,
   workerIdleMemoryLimit: '1GB',
@@ -72,7 +75,8 @@ module.exports = {
       ...nodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
       setupFilesAfterEnv: [emulatorSetUp],
     },
-    phoneProject('ios'),
-    phoneProject('android'),
+    phoneProject('android', 'android', ['**/*.test.tsx']),
+    phoneProject('ios', 'ios', [mainScreens]),
+    phoneProject('ios-rest', 'ios', ['**/*.test.tsx', `!${mainScreens}`]),
   ],
 };
