@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, setLogLevel } from 'firebase/firestore';
 import { AppState, type AppStateStatus, DeviceEventEmitter } from 'react-native';
 
 import { App } from '@/app/App';
@@ -20,6 +20,9 @@ import { backend, freshId } from '../backend';
 import { resetClock } from './clock';
 import { memoryFiles, memoryMediaCache } from './device';
 import { setConnected, useNetInfo } from './mocks/netInfo';
+
+// The SDK also warns of each refused request, such as one under way when an account is deleted.
+setLogLevel('error');
 
 const onlineFetch = globalThis.fetch;
 const offlineFetch = () => Promise.reject(new TypeError('Network request failed'));
