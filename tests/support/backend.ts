@@ -13,8 +13,7 @@ if (!process.env.SAYFA_PORTS) {
 }
 
 // Each worker has emulators of its own. Playwright counts its workers from 0, and Jest from 1.
-const { JEST_WORKER_ID = 1, TEST_PARALLEL_INDEX } = process.env;
-const worker = TEST_PARALLEL_INDEX ?? Number(JEST_WORKER_ID) - 1;
+const worker = process.env.TEST_PARALLEL_INDEX ?? Number(process.env.JEST_WORKER_ID ?? 1) - 1;
 
 export const backend = { host: LOOPBACK, ports: JSON.parse(process.env.SAYFA_PORTS)[worker] };
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${backend.ports.auth}`;

@@ -1,8 +1,6 @@
 import { dictation, rightAnswer, watch } from '@/tests/fixtures/actions';
 import { aDictationItem, aLearner, aLesson, aSentence } from '@/tests/support';
 
-import { coinTotals } from './support';
-
 async function aBatchWorth35Coins(learner) {
   const item = await aDictationItem(learner.teacher);
   return [
