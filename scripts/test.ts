@@ -6,15 +6,19 @@ import { runScript, start, temporaryFolder } from './lib/lifecycle';
 import { chromiumPath } from './lib/prerequisites';
 import { servePreview } from './lib/preview';
 
-const JEST_PROJECTS: Record<string, string[]> = {
-  unit: ['unit'],
-  rules: ['rules'],
-  functions: ['functions'],
-  screens: ['ios', 'ios-rest', 'android'],
-  ios: ['ios', 'ios-rest'],
-  android: ['android'],
+/** The projects of each Jest run. Screens go last, as they leave the emulator slower. */
+const JEST_RUNS: Record<string, string[][]> = {
+  unit: [['unit']],
+  rules: [['rules']],
+  functions: [['functions']],
+  screens: [['ios', 'ios-rest', 'android']],
+  ios: [['ios', 'ios-rest']],
+  android: [['android']],
   e2e: [],
-  all: ['unit', 'rules', 'functions', 'ios', 'android'],
+  all: [
+    ['unit', 'rules', 'functions'],
+    ['ios', 'android'],
+  ],
 };
 
 type Tally = { exitCode: number; passed: number; failed: number };
@@ -43,12 +47,14 @@ async function runJest(projects: string[]): Promise<Tally> {
   return { exitCode, passed: report.numPassedTests, failed };
 }
 
-async function startBackendsAndRunJest(projects: string[]): Promise<Tally[]> {
+async function startBackendsAndRunJest(runs: string[][]): Promise<Tally[]> {
   if (layer !== 'unit') {
     const portsByWorker = await Promise.all(Array.from({ length: workers }, () => startBackend()));
     process.env.SAYFA_PORTS = JSON.stringify(portsByWorker);
   }
-  return projects.length > 0 ? [await runJest(projects)] : [];
+  const tallies: Tally[] = [];
+  for (const projects of runs) tallies.push(await runJest(projects));
+  return tallies;
 }
 
 async function runPlaywright(previewUrl: string): Promise<Tally> {
@@ -61,15 +67,15 @@ async function runPlaywright(previewUrl: string): Promise<Tally> {
 }
 
 runScript(async () => {
-  const projects = JEST_PROJECTS[layer];
-  if (!projects) throw new Error(`There is no test layer named ${layer}.`);
+  const jestRuns = JEST_RUNS[layer];
+  if (!jestRuns) throw new Error(`There is no test layer named ${layer}.`);
   const inBrowser = layer === 'e2e' || layer === 'all';
   if (inBrowser) process.env.CHROMIUM = chromiumPath();
 
   // With no cache the preview takes minutes to build on one core, so Jest does not wait for it.
   const [previewUrl, tallies] = await Promise.all([
     inBrowser && servePreview(),
-    startBackendsAndRunJest(projects),
+    startBackendsAndRunJest(jestRuns),
   ]);
   if (previewUrl) tallies.push(await runPlaywright(previewUrl));
 

@@ -1,9 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, cleanupAsync, renderAsync } from '@testing-library/react-native';
-import { deleteApp, getApps } from 'firebase/app';
+import { deleteApp, type FirebaseApp, getApps } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
-import { disableNetwork, enableNetwork, setLogLevel } from 'firebase/firestore';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  getFirestore,
+  setLogLevel,
+} from 'firebase/firestore';
 import { AppState, type AppStateStatus, DeviceEventEmitter } from 'react-native';
 
 import { App } from '@/app/App';
@@ -43,11 +50,18 @@ async function connect() {
   return firebase;
 }
 
+async function disconnect(app: FirebaseApp) {
+  // The emulator reruns, on every later write, each listener whose end it never heard of.
+  // One more round trip, though refused, lets those ends arrive before the connection closes.
+  await Promise.allSettled([getDocFromServer(doc(getFirestore(app), 'no/such-document'))]);
+  await deleteApp(app);
+}
+
 async function quit() {
   await cleanupAsync();
   hideToast();
   useConfirmation.setState({ question: null });
-  await Promise.all(getApps().map(deleteApp));
+  await Promise.all(getApps().map(disconnect));
 }
 
 beforeEach(async () => {
