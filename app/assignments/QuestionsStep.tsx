@@ -34,16 +34,18 @@ export function QuestionsStep({ work }: { work: Work }): ReactElement {
     setReached(next);
   }
 
+  // Submit stands where Next was, and a lock cannot be undone, so it always asks.
   async function submit(): Promise<void> {
     Keyboard.dismiss();
-    if (firstBlank === -1) return lock.run();
-    const anyway = await askToConfirm({
-      title: t('assignments.blanks.title', { count: prompts.length - answered }),
-      body: t('assignments.blanks.body'),
-      action: t('assignments.blanks.action'),
+    const blanks = prompts.length - answered;
+    const question = blanks > 0 ? 'blanks' : 'ready';
+    const confirmed = await askToConfirm({
+      title: t(`assignments.${question}.title`, { count: blanks }),
+      body: t(`assignments.${question}.body`),
+      action: t(`assignments.${question}.action`),
     });
-    if (anyway) lock.run();
-    else moveTo(firstBlank);
+    if (confirmed) lock.run();
+    else if (blanks > 0) moveTo(firstBlank);
   }
 
   function toneOf({ id }: Prompt): Tone | null {

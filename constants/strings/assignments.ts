@@ -43,6 +43,11 @@ const en = {
   submit: 'Submit',
   submitHint: 'After you submit, your answers cannot change.',
   submitLateHint: 'After you submit, your answers cannot change. They will be marked late.',
+  ready: {
+    title: 'Submit your answers?',
+    body: 'Every question has an answer. Next you will see which are right.',
+    action: 'Yes, submit',
+  },
   blanks: {
     title_one: '{{count}} question has no answer',
     title_other: '{{count}} questions have no answer',
@@ -109,6 +114,11 @@ const tr: typeof en = {
   submit: 'Gönder',
   submitHint: 'Gönderdikten sonra cevaplarını değiştiremezsin.',
   submitLateHint: 'Gönderdikten sonra cevaplarını değiştiremezsin. Ödevin geç teslim sayılacak.',
+  ready: {
+    title: 'Cevapların gönderilsin mi?',
+    body: 'Bütün soruları cevapladın. Şimdi hangilerinin doğru olduğunu göreceksin.',
+    action: 'Evet, gönder',
+  },
   blanks: {
     title_one: '{{count}} soru boş',
     title_other: '{{count}} soru boş',

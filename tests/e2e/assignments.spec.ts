@@ -31,6 +31,7 @@ test('acceptance 6: four right of five shows 80%, with Turkish and English audio
   }
   await page.getByLabel('Your answer').fill('İS.');
   await button(page, 'Submit').click();
+  await button(page, 'Yes, submit').click();
   await button(page, 'Confirm submission').click();
 
   await expect(page.getByText('80%').filter({ visible: true })).toBeVisible();

@@ -60,6 +60,7 @@ describe('a learner', () => {
     await save('studyAssignments', { ...assignment, status: 'closed' });
 
     await press('Submit');
+    await press('Yes, submit');
 
     expect(await screen.findByText(/Your answers are kept on this phone/)).toBeOnTheScreen();
   });
@@ -87,6 +88,7 @@ describe('a learner', () => {
     await aStudyAssignment(learner.schoolClass, { id, questions: [{ prompt: 'He ___ tall.' }] });
 
     await press('Submit');
+    await press('Yes, submit');
 
     expect(await screen.findByText('He ___ tall.')).toBeOnTheScreen();
   });
