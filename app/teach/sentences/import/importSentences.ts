@@ -9,7 +9,8 @@ import { newId } from '@/services/newId';
 import { catchUp, mirrorQuery } from '@/services/queries';
 import type { Session } from '@/services/session';
 
-const SENTENCES_IN_BATCH = 400;
+// Small enough to be saved within one request's time limit on a weak signal.
+const SENTENCES_IN_BATCH = 100;
 
 export type Progress = { saved: number; total: number };
 
