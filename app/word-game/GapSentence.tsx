@@ -9,15 +9,17 @@ type Props = {
   text: string;
   /** Null leaves the gap open. */
   word: string | null;
-  variant: 'heading' | 'strong';
+  variant: 'title' | 'heading' | 'strong';
+  centered?: boolean;
 };
 
-export function GapSentence({ text, word, variant }: Props): ReactElement {
+export function GapSentence({ text, word, variant, centered }: Props): ReactElement {
   const { t } = useTranslation();
   const { before, after } = splitAtGap(text);
   return (
     <Text
       variant={variant}
+      centered={centered}
       accessibilityLanguage="en"
       aria-label={fillGap(text, word ?? t('wordGame.gap'))}
     >

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Picture } from '@/components/Picture';
-import { Badge, Card, Row, Text } from '@/components/ui';
+import { Badge, Card, Column, Row, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { usePicture } from '@/hooks/usePicture';
 import type { MediaSource } from '@/services/media';
@@ -27,10 +27,12 @@ export function QuestionCard({ sentence, word, place, style }: Props): ReactElem
   const { t } = useTranslation();
   const { text, meaningTr, imageUrl } = sentence;
   const isLong = text.length > LONG_SENTENCE_CHARACTERS;
+  const wordsOnly = usePicture(imageUrl).missing;
+  const usualSize = wordsOnly ? 'title' : 'heading';
   return (
     <Card padding="md" style={[styles.card, style]}>
       <View style={styles.content}>
-        <YieldingPicture source={imageUrl} />
+        {!wordsOnly && <YieldingPicture source={imageUrl} />}
         {place && (
           <Row spread>
             <Text variant="caption" tone="muted">
@@ -43,20 +45,31 @@ export function QuestionCard({ sentence, word, place, style }: Props): ReactElem
             />
           </Row>
         )}
-        <GapSentence variant={isLong ? 'strong' : 'heading'} text={text} word={word} />
-        <Text variant={isLong ? 'caption' : 'body'} tone="muted" accessibilityLanguage="tr">
-          {meaningTr}
-        </Text>
+        <Column gap="xs" style={wordsOnly && styles.content}>
+          <GapSentence
+            variant={isLong ? 'strong' : usualSize}
+            centered={wordsOnly}
+            text={text}
+            word={word}
+          />
+          <Text
+            variant={isLong ? 'caption' : 'body'}
+            tone="muted"
+            centered={wordsOnly}
+            accessibilityLanguage="tr"
+          >
+            {meaningTr}
+          </Text>
+        </Column>
       </View>
     </Card>
   );
 }
 
 /** Takes the height that the words leave over, and goes when that is too little to make it out. */
-function YieldingPicture({ source }: { source: MediaSource | null }): ReactElement | null {
+function YieldingPicture({ source }: { source: MediaSource | null }): ReactElement {
   const { t } = useTranslation();
   const [height, setHeight] = useState(LOWEST_PICTURE);
-  if (usePicture(source).missing) return null;
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       {height >= LOWEST_PICTURE && (
