@@ -98,11 +98,11 @@ export function useReadTerm(assigned: AssignedLesson[]): () => Promise<TrackingR
   const classId = useClass().id;
   return async () => {
     const given = givenBy(calendar.today, assigned);
-    const lessons = new Set(given.map(({ lesson }) => lesson));
-    const [learners, ...progress] = await Promise.all([
-      database.list('users', [where('classId', '==', classId)]),
-      ...[...lessons].map((lesson) => database.list('lessonProgress', progressIn(lesson))),
+    const inClass = [where('classId', '==', classId)];
+    const [learners, progress] = await Promise.all([
+      database.list('users', inClass),
+      database.list('lessonProgress', inClass),
     ]);
-    return trackingRows({ learners, assigned: given, progress: progress.flat() }, calendar);
+    return trackingRows({ learners, assigned: given, progress }, calendar);
   };
 }
