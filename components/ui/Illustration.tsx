@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type IllustrationName, ILLUSTRATIONS } from '@/constants/illustrations';
 
 type Props = { name: IllustrationName; size?: number };
 
-export function Illustration({ name, size = 40 }: Props): ReactElement {
+export const Illustration = memo(function Illustration({ name, size = 40 }: Props): ReactElement {
   return (
     <Image
       source={ILLUSTRATIONS[name]}
@@ -13,4 +13,4 @@ export function Illustration({ name, size = 40 }: Props): ReactElement {
       accessibilityLabel=""
     />
   );
-}
+});
