@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Screen, Scroll, SectionTitle } from '@/components/ui';
@@ -13,11 +13,15 @@ import type { CheckedDictation } from './DictationExercise';
 import type { DictationClip } from './useDictationClips';
 import { WordDiff } from './WordDiff';
 
+const WORDS_IN_VIEW = 24;
+
 type Props = CheckedDictation & { clip: DictationClip; onRetry: () => void };
 
 export function DictationResult({ clip, attempt, grade, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const player = useClipPlayer();
+  // The rest of a long transcript is drawn just after the first screenful.
+  const marked = useDeferredValue(grade.words, grade.words.slice(0, WORDS_IN_VIEW));
   const words = t('dictation.inWords', { count: grade.wordCount });
   return (
     <Screen
@@ -31,7 +35,7 @@ export function DictationResult({ clip, attempt, grade, onRetry }: Props): React
         />
         <SectionTitle title={t('dictation.wordByWord')} />
         <Card padding="md">
-          <WordDiff words={grade.words} />
+          <WordDiff words={marked} />
         </Card>
         <PlayerCard player={player} source={clip.item.audioUrl} title={t('clips.listenAgain')} />
         {clip.attempts.length > 1 && <AttemptsRow clip={clip} />}
