@@ -49,6 +49,7 @@ const QUERIES = [
   ['teacher', 'users', { classId }, { joinedOn: 'asc' }],
   ['teacher', 'users', { role: 'learner', classId: null, dismissed: false }],
   ['teacher', 'users', { role: 'learner', classId: null, dismissed: true }],
+  ['teacher', 'lessonProgress', { classId }],
   ['teacher', 'lessonProgress', { classId, lessonId: 'sample' }],
   ['teacher', 'lessonProgress', { classId, lessonId: 'sample', watched: true }],
   ['teacher', 'lessonProgress', { classId, lessonId: 'sample', watched: true, userId: [userId] }],
