@@ -94,7 +94,7 @@ export async function startEmulators(backend: Backend, { watch = false } = {}): 
     XDG_CONFIG_HOME: folder,
     NO_COLOR: '1',
     // Java's optimising compiler and parallel collector cost more CPU than a small database saves.
-    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+    JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   };
