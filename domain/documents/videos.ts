@@ -10,6 +10,9 @@ export const secondsSchema = z.number().finite().min(0);
 export const playedRangeSchema = z.object({ from: secondsSchema, to: secondsSchema });
 export type PlayedRange = z.infer<typeof playedRangeSchema>;
 
+const sittingSchema = z.object({ at: field.instant, ranges: z.array(playedRangeSchema) });
+export type Sitting = z.infer<typeof sittingSchema>;
+
 export const lessonSchema = z.object({
   id: field.id,
   classId: field.id,
@@ -46,6 +49,8 @@ export const lessonProgressSchema = z.object({
   /** The video that `ranges` and `positionSec` were played in. */
   videoUrl: field.mediaPath,
   ranges: z.array(playedRangeSchema),
+  /** The same seconds by when they were played, which dates the completion. */
+  sittings: z.array(sittingSchema).default([]),
   watchedSec: field.count,
   positionSec: secondsSchema,
   lastWatchedAt: field.instant.nullable(),

@@ -47,6 +47,20 @@ test('two phones complete a lesson when the later part was played, whichever arr
   expect(progress.completedAt).toBe(2000);
 });
 
+test.each([
+  ['part of it', 30],
+  ['all of it', 100],
+])(
+  'a viewing reported late dates the completion, though another phone has played %s since',
+  (_, to) => {
+    const [monday, friday] = [Date.parse('2027-01-04'), Date.parse('2027-01-08')];
+
+    const progress = after(watch(lesson, 0, to, friday), watch(lesson, 0, 95, monday));
+
+    expect(progress.completedAt).toBe(monday);
+  },
+);
+
 test('watching again does not move the moment of completion', () => {
   const progress = after(watch(lesson, 0, 90, 1000), watch(lesson, 0, 10, 2000));
 

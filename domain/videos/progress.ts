@@ -1,9 +1,11 @@
 import type { ActionOf } from '../actions';
 import type { User } from '../documents/people';
-import type { Lesson, LessonProgress, PlayedRange } from '../documents/videos';
+import type { Lesson, LessonProgress, PlayedRange, Sitting } from '../documents/videos';
+import type { Instant } from '../fields';
 import { recordId } from '../ids';
 import { percentOf } from '../percent';
 import { mergeRanges, playedSeconds, roundToMillisecond } from './ranges';
+import { sittingsAfter } from './sittings';
 
 export const WATCHED_PCT = 90;
 
@@ -29,6 +31,7 @@ export function progressInCurrentVideo(progress: LessonProgress, lesson: Video):
     ...progress,
     videoUrl: lesson.videoUrl,
     ranges: [],
+    sittings: [],
     watchedSec: 0,
     positionSec: 0,
     lastWatchedAt: null,
@@ -49,6 +52,7 @@ function newProgress({ learner, lesson }: Subject): LessonProgress {
     lessonId: lesson.id,
     videoUrl: lesson.videoUrl,
     ranges: [],
+    sittings: [],
     watchedSec: 0,
     positionSec: 0,
     lastWatchedAt: null,
@@ -57,6 +61,20 @@ function newProgress({ learner, lesson }: Subject): LessonProgress {
     saved: false,
     savedChangedAt: null,
   };
+}
+
+/** A phone that reports late can show that the lesson was finished before `completedBy`. */
+function earliestCompletion(
+  sittings: Sitting[],
+  durationSec: number,
+  completedBy: Instant,
+): Instant {
+  let played: PlayedRange[] = [];
+  for (const { at, ranges } of sittings) {
+    played = mergeRanges([...played, ...ranges], durationSec);
+    if (secondsStillNeeded(played, durationSec) === 0) return Math.min(at, completedBy);
+  }
+  return completedBy;
 }
 
 /** A watch of a video that has since been replaced returns `progress` itself. */
@@ -72,15 +90,18 @@ export function progressAfterWatch(
   const ranges = mergeRanges([...before.ranges, ...watch.ranges], durationSec);
   const lastWatchedAt = Math.max(watch.at, before.lastWatchedAt ?? watch.at);
   const isLatest = watch.at === lastWatchedAt;
-  const completes = !before.watched && secondsStillNeeded(ranges, durationSec) === 0;
+  const sittings = sittingsAfter(before.sittings, watch, durationSec);
+  const watched = before.watched || secondsStillNeeded(ranges, durationSec) === 0;
+  const completedBy = before.completedAt ?? lastWatchedAt;
   return {
     ...before,
     ranges,
+    sittings,
     watchedSec: Math.floor(playedSeconds(ranges)),
     positionSec: isLatest ? Math.min(watch.positionSec, durationSec) : before.positionSec,
     lastWatchedAt,
-    watched: before.watched || completes,
-    completedAt: completes ? lastWatchedAt : before.completedAt,
+    watched,
+    completedAt: watched ? earliestCompletion(sittings, durationSec, completedBy) : null,
   };
 }
 
