@@ -53,5 +53,5 @@ export async function grantRole(db: Firestore, auth: Auth, grant: Grant): Promis
     const save = role === 'learner' ? saveLearner : saveStaff;
     await save(db, transaction, user);
   });
-  await moveProgress(db, login.uid);
+  await moveProgress(db, [login.uid]);
 }

@@ -1,18 +1,26 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { readOne, storedFields } from '../documents';
+import { storedFields } from '../documents';
+import { readUsers } from './roster';
 
-/** Files a learner's watch progress under their present class, whose teacher may then read it. */
-export function moveProgress(db: Firestore, userId: string): Promise<void> {
+const MOST_IDS_IN_QUERY = 30;
+
+function moveGroup(db: Firestore, userIds: string[]): Promise<void> {
   return db.runTransaction(async (transaction) => {
-    const user = readOne('users', await transaction.get(db.collection('users').doc(userId)));
-    if (!user) return;
-    const { classId } = user;
-    // The lock on the user holds off their syncs. Locking this query too makes classmates collide.
-    const records = db.collection('lessonProgress').where('userId', '==', userId);
-    const progress = await records.select('classId').get();
-    for (const { ref } of progress.docs.filter((record) => record.get('classId') !== classId)) {
-      transaction.update(ref, storedFields('lessonProgress', { classId }));
+    const users = await readUsers(db, transaction, userIds);
+    // The lock on the users holds off their syncs. Locking this query too would hold up others.
+    const records = db.collection('lessonProgress').where('userId', 'in', userIds);
+    for (const record of (await records.select('userId', 'classId').get()).docs) {
+      const user = users.find(({ id }) => id === record.get('userId'));
+      if (!user || user.classId === record.get('classId')) continue;
+      transaction.update(record.ref, storedFields('lessonProgress', { classId: user.classId }));
     }
   });
+}
+
+/** Files learners' watch progress under their present class, whose teacher may then read it. */
+export async function moveProgress(db: Firestore, userIds: string[]): Promise<void> {
+  for (let start = 0; start < userIds.length; start += MOST_IDS_IN_QUERY) {
+    await moveGroup(db, userIds.slice(start, start + MOST_IDS_IN_QUERY));
+  }
 }

@@ -75,5 +75,5 @@ export const placeLearners = callable('placeLearners', async (call, { learnerIds
   });
 
   // A whole class's progress is too much for one transaction. A repeated call finishes it.
-  await Promise.all(learnerIds.map((learnerId) => moveProgress(db, learnerId)));
+  await moveProgress(db, learnerIds);
 });
