@@ -13,7 +13,10 @@ test('a first page that is not full has nothing older', () => {
 test('an older page that is not full is the last', () => {
   const first = withNewest(NOTHING, countingDown(35));
 
-  expect(withOlder(first, countingDown(5, 5))).toEqual({ items: countingDown(35, 35), hasOlder: false });
+  expect(withOlder(first, countingDown(5, 5))).toEqual({
+    items: countingDown(35, 35),
+    hasOlder: false,
+  });
 });
 
 test('what slides off the newest page stays between it and the older ones', () => {

@@ -14,5 +14,7 @@ test("a phone's token moves from the last person who used it to the caller", asy
 test('someone with no account cannot claim a token', async () => {
   const stranger = await aNewUser();
 
-  await expect(stranger.call('claimPushToken', { token: freshId(), channel: 'fcm' })).rejects.toMatchObject({ refusal: 'noAccount' });
+  await expect(
+    stranger.call('claimPushToken', { token: freshId(), channel: 'fcm' }),
+  ).rejects.toMatchObject({ refusal: 'noAccount' });
 });
