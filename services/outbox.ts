@@ -59,8 +59,9 @@ export class Outbox {
     await storeEntry(this.parts.storage, entry);
 
     this.state.setState(({ entries }) => ({ entries: [...entries, entry] }));
-    if (canWait) this.sendIn(LONGEST_WAIT_MS);
-    else void this.sendNow();
+    if (!canWait) this.stopTimer();
+    // Even an urgent action goes on a timer, so that its feedback is drawn first.
+    this.sendIn(canWait ? LONGEST_WAIT_MS : 0);
     return action;
   }
 

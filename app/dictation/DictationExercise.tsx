@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FieldError, Screen, Scroll } from '@/components/ui';
@@ -24,7 +24,10 @@ export type CheckedDictation = { attempt: SavedAttempt; grade: DictationGrade };
 
 type Props = { clip: DictationClip; onChecked: (checked: CheckedDictation) => void };
 
-export function DictationExercise({ clip, onChecked }: Props): ReactElement {
+export const DictationExercise = memo(function DictationExercise({
+  clip,
+  onChecked,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { item } = clip;
   const saveAttempt = useSaveAttempt(clip);
@@ -74,4 +77,4 @@ export function DictationExercise({ clip, onChecked }: Props): ReactElement {
       </Scroll>
     </Screen>
   );
-}
+});

@@ -20,8 +20,8 @@ type Props = CheckedDictation & { clip: DictationClip; onRetry: () => void };
 export function DictationResult({ clip, attempt, grade, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const player = useClipPlayer();
-  // The rest of a long transcript is drawn just after the first screenful.
-  const marked = useDeferredValue(grade.words, grade.words.slice(0, WORDS_IN_VIEW));
+  // The score and the first screenful of words are drawn first, and the rest just after.
+  const whole = useDeferredValue(true, false);
   const words = t('dictation.inWords', { count: grade.wordCount });
   return (
     <Screen
@@ -35,10 +35,12 @@ export function DictationResult({ clip, attempt, grade, onRetry }: Props): React
         />
         <SectionTitle title={t('dictation.wordByWord')} />
         <Card padding="md">
-          <WordDiff words={marked} />
+          <WordDiff words={whole ? grade.words : grade.words.slice(0, WORDS_IN_VIEW)} />
         </Card>
-        <PlayerCard player={player} source={clip.item.audioUrl} title={t('clips.listenAgain')} />
-        {clip.attempts.length > 1 && <AttemptsRow clip={clip} />}
+        {whole && (
+          <PlayerCard player={player} source={clip.item.audioUrl} title={t('clips.listenAgain')} />
+        )}
+        {whole && clip.attempts.length > 1 && <AttemptsRow clip={clip} />}
       </Scroll>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
@@ -20,6 +20,8 @@ export function DictationScreen({ route }: ScreenProps<'Dictation'>): ReactEleme
 
 function Attempt({ clip }: { clip: DictationClip }): ReactElement {
   const [checked, setChecked] = useState<CheckedDictation | null>(null);
-  if (!checked) return <DictationExercise clip={clip} onChecked={setChecked} />;
+  // Check adds an attempt to the clip. The result should not wait for the exercise to redraw for that.
+  const exerciseClip = useDeferredValue(clip);
+  if (!checked) return <DictationExercise clip={exerciseClip} onChecked={setChecked} />;
   return <DictationResult clip={clip} {...checked} onRetry={() => setChecked(null)} />;
 }

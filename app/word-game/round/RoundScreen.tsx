@@ -13,7 +13,7 @@ import { useShowError } from '@/hooks/useErrors';
 
 import { Music } from '../music/Music';
 import { Question } from '../question/Question';
-import { useSpeech } from '../speech/useSpeech';
+import { type Speech, useSpeech } from '../speech/useSpeech';
 import { Game } from './game';
 import { GameStart, ReviewStart } from './RoundStart';
 import { Summary } from './Summary';
@@ -32,8 +32,7 @@ export function RoundScreen({ route }: ScreenProps<'Round'>): ReactElement {
   const { t } = useTranslation();
   const game = useGame(route.params.mode);
   const speech = useSpeech();
-  const { mode, round } = useStore(game.state);
-  const question = round && currentQuestion(round);
+  const mode = useStore(game.state, (state) => state.mode);
 
   return (
     <Screen
@@ -44,12 +43,20 @@ export function RoundScreen({ route }: ScreenProps<'Round'>): ReactElement {
         </Header>
       }
     >
-      {!round && mode === 'game' && <GameStart game={game} />}
-      {!round && mode === 'review' && <ReviewStart game={game} />}
-      {round && question && (
-        <Question key={round.slot} game={game} round={round} question={question} speech={speech} />
-      )}
-      {round && !question && <Summary game={game} round={round} speech={speech} />}
+      <RoundStep game={game} speech={speech} />
     </Screen>
+  );
+}
+
+/** Apart from the header, which an answer has no need to draw again. */
+function RoundStep({ game, speech }: { game: Game; speech: Speech }): ReactElement | null {
+  const { mode, round } = useStore(game.state);
+  if (!mode) return null;
+  if (!round) return mode === 'game' ? <GameStart game={game} /> : <ReviewStart game={game} />;
+
+  const question = currentQuestion(round);
+  if (!question) return <Summary game={game} round={round} speech={speech} />;
+  return (
+    <Question key={round.slot} game={game} round={round} question={question} speech={speech} />
   );
 }
