@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Column, Segments } from '@/components/ui';
 import { scrolling } from '@/components/ui/scrolling';
@@ -17,6 +17,7 @@ import { FriendCard } from './FriendCard';
 import { Lifelines } from './Lifelines';
 import { Options } from './Options';
 import { QuestionCard } from './QuestionCard';
+import { useIsShortScreen } from './useIsShortScreen';
 
 type Props = { game: Game; round: Round; question: RoundQuestion; speech: Speech };
 
@@ -30,6 +31,7 @@ function progressTones(round: Round): (Tone | null)[] {
 export function Question({ game, round, question, speech }: Props): ReactElement {
   const { t } = useTranslation();
   const { reportError } = useServices();
+  const isShortScreen = useIsShortScreen();
   const [resumedAnswered] = useState(question.picked !== null);
   const { sentence, friend } = question;
   const grade = gradeQuestion(question);
@@ -58,6 +60,7 @@ export function Question({ game, round, question, speech }: Props): ReactElement
           place={grade ? null : { caption, page: sentence.page }}
         />
         <Options question={question} onPick={pick} />
+        {!isShortScreen && <View style={styles.spareRoom} />}
       </ScrollView>
       <Column gap="sm" style={styles.footer}>
         {!grade && friend !== null && <FriendCard word={friend} />}
@@ -78,5 +81,7 @@ export function Question({ game, round, question, speech }: Props): ReactElement
 
 const styles = StyleSheet.create({
   question: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  // Left to take all the height of a tall phone, the picture would be cropped at its sides.
+  spareRoom: { flexGrow: 0.8 },
   footer: { paddingBottom: SPACE.sm },
 });

@@ -11,7 +11,6 @@ import type { MediaSource } from '@/services/media';
 import { GapSentence } from '../GapSentence';
 
 const LOWEST_PICTURE = 40;
-const TALLEST_PICTURE = 230;
 const WIDEST_PICTURE_RATIO = 2.4;
 const LONG_SENTENCE_CHARACTERS = 60;
 
@@ -86,6 +85,6 @@ function YieldingPicture({ source }: { source: MediaSource | null }): ReactEleme
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xs },
-  room: { flexGrow: 1, maxHeight: TALLEST_PICTURE, alignItems: 'center', marginBottom: SPACE.xs },
+  room: { flexGrow: 1, alignItems: 'center', marginBottom: SPACE.xs },
   picture: { position: 'absolute', width: '100%', height: '100%' },
 });
