@@ -1,7 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { useEvent } from 'expo';
 import type { AudioEvents, AudioStatus } from 'expo-audio';
-import { SharedObject, useReleasingSharedObject } from 'expo-modules-core';
+import { SharedObject } from 'expo-modules-core';
 import { randomUUID } from 'node:crypto';
 
 export * from './recorder';
@@ -83,14 +82,6 @@ export function createAudioPlayer(source: Source = null) {
   audio.players.push(player);
   player.replace(source);
   return player;
-}
-
-export function useAudioPlayer(source: Source = null) {
-  return useReleasingSharedObject(() => createAudioPlayer(source), [JSON.stringify(source)]);
-}
-
-export function useAudioPlayerStatus(player: AudioPlayer) {
-  return useEvent(player, 'playbackStatusUpdate', player.currentStatus);
 }
 
 export const setAudioModeAsync = jest.fn(async () => undefined);

@@ -14,7 +14,6 @@ export const speak = jest.fn((_text: string, options: SpeechOptions = {}) => {
   options.onStart?.();
 });
 export const stop = jest.fn(async () => end('onStopped'));
-export const isSpeakingAsync = async () => utterance !== null;
 export const getAvailableVoicesAsync = jest.fn(async () => [
   { identifier: 'english', name: 'English', language: 'en-GB', quality: 'Default' },
   { identifier: 'turkish', name: 'Turkish', language: 'tr-TR', quality: 'Default' },
