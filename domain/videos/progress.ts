@@ -10,6 +10,10 @@ import { sittingsAfter } from './sittings';
 export const WATCHED_PCT = 90;
 
 type Video = Pick<Lesson, 'id' | 'videoUrl' | 'durationSec'>;
+type Played = Pick<
+  LessonProgress,
+  'videoUrl' | 'ranges' | 'sittings' | 'watchedSec' | 'positionSec' | 'lastWatchedAt'
+>;
 type Subject = { learner: Pick<User, 'id' | 'classId'>; lesson: Video };
 
 /** Whole seconds to play before the lesson counts as watched. */
@@ -24,18 +28,14 @@ export function playedPercent(merged: PlayedRange[], durationSec: number): numbe
   return secondsStillNeeded(merged, durationSec) > 0 ? Math.min(percent, WATCHED_PCT - 1) : percent;
 }
 
+function nothingPlayedIn({ videoUrl }: Video): Played {
+  return { videoUrl, ranges: [], sittings: [], watchedSec: 0, positionSec: 0, lastWatchedAt: null };
+}
+
 /** Replacing the video forgets what was played in the old one, but not that it was watched. */
 export function progressInCurrentVideo(progress: LessonProgress, lesson: Video): LessonProgress {
   if (progress.videoUrl === lesson.videoUrl) return progress;
-  return {
-    ...progress,
-    videoUrl: lesson.videoUrl,
-    ranges: [],
-    sittings: [],
-    watchedSec: 0,
-    positionSec: 0,
-    lastWatchedAt: null,
-  };
+  return { ...progress, ...nothingPlayedIn(lesson) };
 }
 
 export function lessonPercent(progress: LessonProgress | null, lesson: Video): number {
@@ -50,12 +50,7 @@ function newProgress({ learner, lesson }: Subject): LessonProgress {
     userId: learner.id,
     classId: learner.classId,
     lessonId: lesson.id,
-    videoUrl: lesson.videoUrl,
-    ranges: [],
-    sittings: [],
-    watchedSec: 0,
-    positionSec: 0,
-    lastWatchedAt: null,
+    ...nothingPlayedIn(lesson),
     watched: false,
     completedAt: null,
     saved: false,
