@@ -63,7 +63,8 @@ function phoneProject(displayName, platform, testMatch) {
 }
 
 // To stay within its time, `npm test` runs every screen test as Android, and these as iOS too.
-const mainScreens = '**/tests/screens/{sign-in,word-game,dictation,videos,motivation}.test.tsx';
+const mainScreens =
+  '**/tests/screens/{sign-in,word-game,word-game-music,dictation,videos,motivation}.test.tsx';
 
 module.exports = {
   testTimeout: 90_000,

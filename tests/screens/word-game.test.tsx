@@ -1,47 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { setAudioModeAsync } from 'expo-audio';
 import { getAvailableVoicesAsync } from 'expo-speech';
 
-import { aMusicTrack, aSentence, freshId, SAMPLE } from '../support';
+import { aSentence, SAMPLE } from '../support';
 import { aLearnerWithSentences } from '../support/coursebook';
-import { audio, finishSpeaking, press, renderApp, speak } from '../support/phone';
-
-async function choose(name: string) {
-  await press(new RegExp(name), 'radio');
-}
-
-async function play(words: string[]) {
-  for (const word of words) {
-    fireEvent.press(await screen.findByLabelText(word));
-    fireEvent.press(await screen.findByLabelText('Next'));
-  }
-}
-
-async function openGame() {
-  await press(/Page 1/);
-  await screen.findAllByRole('radio');
-}
+import { press, renderApp, speak } from '../support/phone';
+import { aRoundInPlay, choose, openGame, play } from './wordGameSteps';
 
 function optionsShown() {
   return screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
-}
-
-async function aRoundInPlay(sentenceFields = {}) {
-  const learner = await aLearnerWithSentences(sentenceFields);
-  const track = await aMusicTrack(learner.teacher, { title: freshId() });
-  const app = await renderApp({ as: learner });
-  await openGame();
-  return { app, learner, track };
-}
-
-async function aRoundWithMusic() {
-  const round = await aRoundInPlay();
-  await press('Music');
-  await choose(round.track.title);
-  await screen.findByText('Playing');
-  fireEvent(screen.getByText('Music off'), 'requestClose');
-  return { ...round, player: audio.playing()[0] };
 }
 
 /** Puts back the round as it was stored just before its answer went to the outbox. */
@@ -209,76 +176,5 @@ describe('after the app is killed', () => {
 
     expect(await screen.findByLabelText('tea, Correct')).toBeDisabled();
     expect(screen.getByLabelText('10 coins')).toBeOnTheScreen();
-  });
-});
-
-describe('music', () => {
-  test('with music off, the game leaves the phone’s audio alone', async () => {
-    await aRoundInPlay();
-
-    await play(['tea']);
-
-    expect(audio.players).toHaveLength(0);
-    expect(setAudioModeAsync).not.toHaveBeenCalled();
-  });
-
-  test('one track loops across questions', async () => {
-    const { player } = await aRoundWithMusic();
-
-    await play(['tea']);
-    player.finish();
-
-    expect(audio.playing().map(({ id }) => id)).toEqual([player.id]);
-  });
-
-  test('the track dips while a sentence is spoken', async () => {
-    const { player } = await aRoundWithMusic();
-    const { volume } = player;
-    await choose('tea');
-
-    await press('Hear the sentence');
-    await waitFor(() => expect(speak).toHaveBeenCalled());
-    expect(player.volume).toBeLessThan(volume);
-
-    finishSpeaking();
-    await waitFor(() => expect(player.volume).toBe(volume));
-  });
-
-  test('the track is silent while the app is in the background', async () => {
-    const { app, player } = await aRoundWithMusic();
-
-    await app.background();
-    expect(player.playing).toBe(false);
-
-    await app.foreground();
-    expect(player.playing).toBe(true);
-  });
-
-  test('leaving the game releases the player', async () => {
-    await aRoundWithMusic();
-
-    await press('Close');
-
-    await waitFor(() => expect(audio.players).toHaveLength(0));
-  });
-
-  test('the chosen track plays again after a restart with no signal', async () => {
-    const { app } = await aRoundWithMusic();
-    await app.goOffline();
-    await app.restart();
-
-    await openGame();
-
-    await waitFor(() => expect(audio.playing()).toHaveLength(1));
-  });
-
-  test('a failed track offers a retry', async () => {
-    const { player } = await aRoundWithMusic();
-    player.fail();
-
-    await press('Music');
-    await choose("Couldn't load, retry");
-
-    await waitFor(() => expect(audio.playing()).toHaveLength(1));
   });
 });
