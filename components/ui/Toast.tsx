@@ -6,6 +6,7 @@ import { create } from 'zustand';
 
 import { DURATION, TOAST_MS } from '@/constants/motion';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useOnline } from '@/hooks/useOnline';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { hideToast, useToast } from '@/hooks/useToast';
 
@@ -14,6 +15,9 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 const ICONS = { right: 'checkmark-circle', wrong: 'alert-circle', reward: 'star' } as const;
+
+const HEADER_HEIGHT = SIZE.tap + 2 * SPACE.sm;
+const OFFLINE_BANNER_HEIGHT = 22;
 
 // A sheet is a window of its own, so while one is open the toast is drawn in it.
 const useOpenSheets = create(() => 0);
@@ -44,13 +48,14 @@ function ToastBubble(): ReactElement | null {
   const { toast } = useToast();
   const theme = useTheme();
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + SPACE.sm;
+  const online = useOnline();
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT + (online ? 0 : OFFLINE_BANNER_HEIGHT);
   if (!toast) return null;
   return (
     <Animated.View entering={FadeIn.duration(DURATION.quick)} style={[styles.place, { top }]}>
-      <Row role="alert" style={[styles.bubble, { borderColor: theme[toast.tone] }]}>
-        <Icon name={ICONS[toast.tone]} tone={toast.tone} />
-        <Text variant="strong" style={styles.text}>
+      <Row role="alert" style={[styles.bubble, { backgroundColor: theme[toast.tone] }]}>
+        <Icon name={ICONS[toast.tone]} tone="onAccent" />
+        <Text variant="strong" tone="onAccent" style={styles.text}>
           {toast.text}
         </Text>
       </Row>
@@ -67,13 +72,12 @@ const useStyles = themedStyles((theme) => ({
     pointerEvents: 'none',
   },
   bubble: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: SIZE.column - 2 * SPACE.lg,
     minHeight: SIZE.tap,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.md,
-    borderWidth: 1,
-    backgroundColor: theme.card[0],
     boxShadow: theme.cardShadow,
   },
   text: { flexShrink: 1 },
