@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
+import { useEffect, useEffectEvent } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { ZodIssueOptionalMessage, ZodType, ZodTypeDef } from 'zod/v3';
 
-import { showToast } from './useToast';
+import { useRefusedForms } from './useRefusedForms';
 
 /** Words for a schema's own refinements, by the name in their `params.problem`. */
 type Problems = Record<string, string>;
@@ -39,6 +41,8 @@ export function useZodForm<Input extends FieldValues, Output>(
   const { t } = useTranslation();
   const form = useForm<Input, unknown, Output>({
     defaultValues,
+    // Only a text box takes focus, which would scroll past a wrong field of another kind.
+    shouldFocusError: false,
     resolver: zodResolver(schema, {
       path: [],
       async: true,
@@ -46,13 +50,15 @@ export function useZodForm<Input extends FieldValues, Output>(
     }),
   });
 
-  // The field at fault may be scrolled out of view, and the tap would seem to do nothing.
-  function pointToFaults(): void {
-    showToast(t('errors.field.seeMarked'), 'wrong');
-  }
+  const { submitCount, isSubmitSuccessful } = form.formState;
+  const pointToFaults = useEffectEvent(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(t('errors.field.seeMarked'));
+    useRefusedForms.setState((count) => count + 1);
+  });
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitSuccessful) pointToFaults();
+  }, [submitCount, isSubmitSuccessful]);
 
-  return {
-    ...form,
-    handleSubmit: (onValid, onInvalid = pointToFaults) => form.handleSubmit(onValid, onInvalid),
-  };
+  return form;
 }

@@ -1,20 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/constants/theme';
+
+import { useFaultRef } from './FaultScrollView';
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-export type FieldTexts = { label: string; hint?: string; error?: string };
+type Props = { label: string; hint?: string; error?: string; children: ReactNode };
 
 /** A control with its label above, and its error or hint below. */
-export function Field({
-  label,
-  hint,
-  error,
-  children,
-}: FieldTexts & { children: ReactNode }): ReactElement {
+export function Field({ label, hint, error, children }: Props): ReactElement {
+  const faultRef = useFaultRef();
   return (
-    <Column gap="xs">
+    <View ref={error ? faultRef : null} style={styles.field}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
@@ -25,17 +24,23 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 export function FieldError({ text }: { text: string }): ReactElement {
+  const faultRef = useFaultRef();
   return (
-    <Row gap="xs" role="alert" aria-live="polite">
+    <View ref={faultRef} role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" tone="wrong" size={16} />
       <Text variant="caption" tone="wrong" fill>
         {text}
       </Text>
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+});

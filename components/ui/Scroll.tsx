@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
+import { FaultScrollView } from './FaultScrollView';
 import { scrolling } from './scrolling';
 
 type Props = { children: ReactNode; onRefresh?: () => Promise<unknown> };
@@ -12,13 +13,12 @@ export function Scroll({ children, onRefresh }: Props): ReactElement {
   const pull = usePullToRefresh(onRefresh);
   return (
     <View style={scrolling.area}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FaultScrollView
         refreshControl={onRefresh && <RefreshControl {...pull} />}
         contentContainerStyle={[scrolling.content, styles.content]}
       >
         {children}
-      </ScrollView>
+      </FaultScrollView>
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OVERLAY, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
+import { FaultScrollView } from './FaultScrollView';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -41,9 +42,7 @@ export function Sheet({ title, visible, onClose, children }: Props): ReactElemen
             </Text>
             <IconButton icon="close" variant="quiet" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FaultScrollView contentContainerStyle={styles.content}>{children}</FaultScrollView>
         </View>
         <SheetToast />
       </KeyboardAvoidingView>

@@ -45,3 +45,19 @@ test('a teacher makes a listening exercise from an audio file', async ({ openApp
     { questions: [{ options: ['Bread', 'Apples'], answer: 'Apples' }] },
   ]);
 });
+
+test('a refused form scrolls to its first wrong field', async ({ openApp }) => {
+  const { teacher } = await aClass();
+  const page = await openApp(teacher);
+  await page.getByRole('tab', { name: 'Teach' }).click();
+  await page.getByRole('button', { name: /^Listening/ }).click();
+  await page.getByRole('button', { name: 'New clip' }).click();
+  await page.getByLabel('Title').fill('Shopping');
+  await page.getByRole('button', { name: 'Add a question' }).click();
+  const audioField = page.getByRole('button', { name: 'Choose file: Audio' });
+  await expect(audioField).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(audioField).toBeInViewport({ ratio: 1 });
+});

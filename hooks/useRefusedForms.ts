@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Goes up each time that a form is refused, once its errors are on screen. */
+export const useRefusedForms = create(() => 0);
