@@ -5,7 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppToast, Confirmation } from '@/components/ui';
-import { ServicesContext } from '@/contexts/services';
+import { ServicesContext, useServices } from '@/contexts/services';
+import { ThemeProvider } from '@/contexts/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { watchConnection } from '@/services/connection';
 import { isExpectedError } from '@/services/errors';
@@ -25,24 +26,30 @@ export function App(props: { services: Services }): ReactElement {
   const services = useMemo(() => withoutEverydayReports(props.services), [props.services]);
   useEffect(() => watchConnection(services), [services]);
 
-  // The native view behind the screens shows before the first frame, and as a video turns.
-  const [, background] = useTheme().page;
-  useEffect(() => {
-    setBackgroundColorAsync(background).catch(services.reportError);
-  }, [background, services]);
-
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
-          <StatusBar style="auto" />
-          <ErrorBoundary reportError={services.reportError}>
-            <Startup />
-            <Confirmation />
-            <AppToast />
-          </ErrorBoundary>
+          <ThemeProvider>
+            <SystemColours />
+            <ErrorBoundary reportError={services.reportError}>
+              <Startup />
+              <Confirmation />
+              <AppToast />
+            </ErrorBoundary>
+          </ThemeProvider>
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+/** The status bar, and the native view that shows before the first frame and as a video turns. */
+function SystemColours(): ReactElement {
+  const { reportError } = useServices();
+  const [, background] = useTheme().page;
+  useEffect(() => {
+    setBackgroundColorAsync(background).catch(reportError);
+  }, [background, reportError]);
+  return <StatusBar style="auto" />;
 }

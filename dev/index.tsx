@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
+import { ThemeProvider } from '@/contexts/theme';
 
 import { AccountChooser } from './AccountChooser';
 import { createDevServices } from './devServices';
@@ -20,7 +21,9 @@ function SayfaInDevelopment(): ReactElement {
   return (
     <SafeAreaProvider>
       <App services={services} />
-      <AccountChooser />
+      <ThemeProvider>
+        <AccountChooser />
+      </ThemeProvider>
     </SafeAreaProvider>
   );
 }

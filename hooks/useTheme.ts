@@ -1,9 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
+import { ThemeContext } from '@/contexts/theme';
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }
 
 /** Builds a style sheet once for each theme, and gives a hook that picks the right one. */
