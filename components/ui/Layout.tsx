@@ -13,10 +13,7 @@ export function Column({
   ...props
 }: Props & { centered?: boolean }): ReactElement {
   return (
-    <View
-      style={[{ gap: SPACE[gap] }, fill && styles.fill, centered && styles.centered, style]}
-      {...props}
-    />
+    <View style={[gaps[gap], fill && styles.fill, centered && styles.centered, style]} {...props} />
   );
 }
 
@@ -32,7 +29,7 @@ export function Row({
     <View
       style={[
         styles.row,
-        { gap: SPACE[gap] },
+        gaps[gap],
         fill && styles.fill,
         spread && styles.spread,
         wrap && styles.wrap,
@@ -49,4 +46,14 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },
+});
+
+const gaps = StyleSheet.create({
+  none: { gap: SPACE.none },
+  xs: { gap: SPACE.xs },
+  sm: { gap: SPACE.sm },
+  md: { gap: SPACE.md },
+  lg: { gap: SPACE.lg },
+  xl: { gap: SPACE.xl },
+  xxl: { gap: SPACE.xxl },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { LARGEST_TEXT_SCALE, type Tone, TYPE } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { themedStyles } from '@/hooks/useTheme';
 
 type Props = TextProps & {
   variant?: keyof typeof TYPE;
@@ -19,14 +19,30 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const color = useTheme()[tone];
+  const tones = useTones();
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-      style={[TYPE[variant], { color }, centered && styles.centered, fill && styles.fill, style]}
+      style={[
+        styles[variant],
+        tones[tone],
+        centered && styles.centered,
+        fill && styles.fill,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: 'center' }, fill: { flex: 1 } });
+
+const useTones = themedStyles((theme) => ({
+  text: { color: theme.text },
+  muted: { color: theme.muted },
+  accent: { color: theme.accent },
+  onAccent: { color: theme.onAccent },
+  right: { color: theme.right },
+  wrong: { color: theme.wrong },
+  reward: { color: theme.reward },
+}));
