@@ -1,7 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldError, Screen, Scroll } from '@/components/ui';
+import { Button, FieldError, Footer, Scroll } from '@/components/ui';
 import {
   dictationDraftSchema,
   draftAfterPlay,
@@ -24,10 +24,7 @@ export type CheckedDictation = { attempt: SavedAttempt; grade: DictationGrade };
 
 type Props = { clip: DictationClip; onChecked: (checked: CheckedDictation) => void };
 
-export const DictationExercise = memo(function DictationExercise({
-  clip,
-  onChecked,
-}: Props): ReactElement {
+export function DictationExercise({ clip, onChecked }: Props): ReactElement {
   const { t } = useTranslation();
   const { item } = clip;
   const saveAttempt = useSaveAttempt(clip);
@@ -50,17 +47,7 @@ export const DictationExercise = memo(function DictationExercise({
   }
 
   return (
-    <Screen
-      header={<ClipHeader title={t('dictation.title')} clip={clip} />}
-      footer={
-        <>
-          {tooLong && (
-            <FieldError text={t('errors.field.tooLong', { limit: LIMITS.typedCharacters })} />
-          )}
-          <Button label={t('clips.check')} disabled={tooEarly || tooLong} onPress={check} />
-        </>
-      }
-    >
+    <>
       <CountedPlayer
         clip={clip}
         plays={plays}
@@ -75,6 +62,12 @@ export const DictationExercise = memo(function DictationExercise({
         {/* Earlier attempts show the transcript, so they are put away once this one has begun. */}
         {plays === 0 && clip.attempts.length > 0 && <AttemptsRow clip={clip} />}
       </Scroll>
-    </Screen>
+      <Footer>
+        {tooLong && (
+          <FieldError text={t('errors.field.tooLong', { limit: LIMITS.typedCharacters })} />
+        )}
+        <Button label={t('clips.check')} disabled={tooEarly || tooLong} onPress={check} />
+      </Footer>
+    </>
   );
-});
+}

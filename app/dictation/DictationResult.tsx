@@ -1,10 +1,10 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Screen, Scroll, SectionTitle } from '@/components/ui';
+import { Card, Footer, Scroll, SectionTitle } from '@/components/ui';
+import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useClipPlayer } from '@/hooks/useClipPlayer';
 
-import { ClipHeader } from '../clips/ClipHeader';
 import { PlayerCard } from '../clips/PlayerCard';
 import { ResultButtons } from '../clips/ResultButtons';
 import { ScoreCard } from '../clips/ScoreCard';
@@ -21,13 +21,10 @@ export function DictationResult({ clip, attempt, grade, onRetry }: Props): React
   const { t } = useTranslation();
   const player = useClipPlayer();
   // The score and the first screenful of words are drawn first, and the rest just after.
-  const whole = useDeferredValue(true, false);
+  const whole = useAfterFirstDraw();
   const words = t('dictation.inWords', { count: grade.wordCount });
   return (
-    <Screen
-      header={<ClipHeader title={t('dictation.title')} clip={clip} />}
-      footer={<ResultButtons nextId={clip.nextId} onRetry={onRetry} />}
-    >
+    <>
       <Scroll>
         <ScoreCard
           attempt={attempt}
@@ -42,6 +39,9 @@ export function DictationResult({ clip, attempt, grade, onRetry }: Props): React
         )}
         {whole && clip.attempts.length > 1 && <AttemptsRow clip={clip} />}
       </Scroll>
-    </Screen>
+      <Footer>
+        <ResultButtons nextId={clip.nextId} onRetry={onRetry} />
+      </Footer>
+    </>
   );
 }

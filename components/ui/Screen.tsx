@@ -36,14 +36,19 @@ export function Screen({ header, children, footer }: Props): ReactElement {
           <Column fill gap="sm">
             {children}
           </Column>
-          {footer ? (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          ) : null}
+          {footer ? <Footer>{footer}</Footer> : null}
         </View>
       </KeyboardAvoidingView>
     </LinearGradient>
+  );
+}
+
+/** A screen's `footer`. A step that brings its own buttons puts one under its content. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm" style={styles.footer}>
+      {children}
+    </Column>
   );
 }
 

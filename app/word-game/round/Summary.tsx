@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, Column, Notice, Scroll, SectionTitle } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { Button, Footer, Notice, Scroll, SectionTitle } from '@/components/ui';
 import { type Round, summariseRound } from '@/domain/word-game/round';
 import { useJustAppeared } from '@/hooks/useJustAppeared';
 
@@ -39,7 +37,7 @@ export function Summary({ game, round, speech }: Props): ReactElement {
           />
         ))}
       </Scroll>
-      <Column gap="sm" style={styles.buttons}>
+      <Footer>
         {missedWords.length > 0 && (
           <Button
             label={t('wordGame.summary.reviewNow')}
@@ -53,7 +51,7 @@ export function Summary({ game, round, speech }: Props): ReactElement {
           disabled={justAppeared}
           onPress={() => game.open(allCleared ? 'game' : round.mode)}
         />
-      </Column>
+      </Footer>
     </>
   );
 }
@@ -63,5 +61,3 @@ function WordsLeft({ count }: { count: number }): ReactElement {
   if (count > 0) return <Notice icon="refresh" title={t('wordGame.review.words', { count })} />;
   return <Notice tone="right" icon="checkmark-done" title={t('wordGame.summary.allCleared')} />;
 }
-
-const styles = StyleSheet.create({ buttons: { paddingBottom: SPACE.md } });
