@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -54,11 +54,7 @@ export function AnswerOption({
       ]}
     >
       {backdrop}
-      <View style={styles.letter}>
-        <Text variant="label" maxFontSizeMultiplier={1}>
-          {'ABCD'[index]}
-        </Text>
-      </View>
+      <Letter index={index} />
       <Text variant="strong" tone={look?.tone} fill>
         {text}
       </Text>
@@ -67,6 +63,17 @@ export function AnswerOption({
     </Tappable>
   );
 }
+
+const Letter = memo(function Letter({ index }: { index: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.letter}>
+      <Text variant="label" maxFontSizeMultiplier={1}>
+        {'ABCD'[index]}
+      </Text>
+    </View>
+  );
+});
 
 const useStyles = themedStyles((theme) => ({
   option: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Tone } from '@/constants/theme';
@@ -14,14 +14,17 @@ export function Segments({
   tones: (Tone | null)[];
   label: string;
 }): ReactElement {
-  const theme = useTheme();
   return (
     <Row gap="xs" accessible role="progressbar" aria-label={label}>
       {tones.map((tone, index) => (
-        <View key={index} style={[styles.segment, { backgroundColor: theme[tone ?? 'line'] }]} />
+        <Segment key={index} tone={tone} />
       ))}
     </Row>
   );
 }
+
+const Segment = memo(function Segment({ tone }: { tone: Tone | null }): ReactElement {
+  return <View style={[styles.segment, { backgroundColor: useTheme()[tone ?? 'line'] }]} />;
+});
 
 const styles = StyleSheet.create({ segment: { flex: 1, height: 5, borderRadius: RADIUS.round } });

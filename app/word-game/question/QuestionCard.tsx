@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -66,7 +66,11 @@ export function QuestionCard({ sentence, word, place, style }: Props): ReactElem
 }
 
 /** Takes the height that the words leave over, and goes when that is too little to make it out. */
-function YieldingPicture({ source }: { source: MediaSource | null }): ReactElement {
+const YieldingPicture = memo(function YieldingPicture({
+  source,
+}: {
+  source: MediaSource | null;
+}): ReactElement {
   const { t } = useTranslation();
   const [height, setHeight] = useState(LOWEST_PICTURE);
   return (
@@ -80,7 +84,7 @@ function YieldingPicture({ source }: { source: MediaSource | null }): ReactEleme
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
