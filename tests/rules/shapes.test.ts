@@ -1,7 +1,8 @@
 import { Bytes, Timestamp } from 'firebase/firestore/lite';
 
+import { FORMAT_1_DOCUMENTS } from '../formats/documents';
 import { canCreate, canSet, canUpdate } from './support/attempts';
-import { collectionPath, sample } from './support/samples';
+import { collectionPath, sample, stamped } from './support/samples';
 import { closeSchool, openSchool } from './support/school';
 
 beforeAll(openSchool);
@@ -40,6 +41,12 @@ describe.each(CREATED)('new %s', (name) => {
   test('are refused under an id that the app could not read', async () => {
     expect(await canSet('teacher', `${collectionPath(name)}/not an id`, sample(name))).toBe(false);
   });
+});
+
+test.each(EDITED)('%s in format 1 can still be saved', async (name) => {
+  const fields = stamped(name, FORMAT_1_DOCUMENTS[name]);
+
+  expect(await canSet('teacher', `${name}/format1`, fields)).toBe(true);
 });
 
 test.each(EDITED)('an update cannot add an unknown field to %s', async (name) => {
