@@ -8,7 +8,7 @@ import type { Refusal } from './refusals';
 
 export const FUNCTIONS_REGION = 'europe-west1';
 
-const learnerIds = z.array(field.id).min(1).max(LIMITS.learnersInClass);
+const learnerIds = z.array(field.id).min(1);
 
 /** What each Cloud Function takes. One that refuses throws with `details: { refusal }`. */
 export const callableInputs = {

@@ -34,6 +34,7 @@ async function saveStaff(db: Firestore, transaction: Transaction, user: User): P
   const outOfClass = { ...user, ...placement(user, null) };
   transaction.set(db.collection('users').doc(user.id), storedFields('users', outOfClass));
   if (row.exists) transaction.update(row.ref, { classId: null });
+  await moveProgress(db, transaction, [user.id], null);
 }
 
 /** For the operator's script alone: no Cloud Function changes a role. */
@@ -53,5 +54,4 @@ export async function grantRole(db: Firestore, auth: Auth, grant: Grant): Promis
     const save = role === 'learner' ? saveLearner : saveStaff;
     await save(db, transaction, user);
   });
-  await moveProgress(db, [login.uid]);
 }

@@ -2,27 +2,15 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { newTeacherThread } from '@/domain/chat/newThreads';
 import { classDay } from '@/domain/classTime';
-import type { User } from '@/domain/documents/people';
+import type { SchoolClass, User } from '@/domain/documents/people';
 import { LIMITS } from '@/domain/limits';
 import { placement } from '@/domain/people/placement';
 
 import { type Call, callable, refuse } from '../callable';
 import { storedFields } from '../documents';
 import { requireOwnClass, requireTeacher } from './access';
-import { moveProgress } from './moveProgress';
+import { MOST_MOVED_AT_ONCE, moveProgress } from './moveProgress';
 import { classesOf, learnersOf, readUsers } from './roster';
-
-async function requirePlaceable(
-  { db, uid }: Call,
-  transaction: Transaction,
-  users: User[],
-): Promise<void> {
-  const ownClassIds = (await transaction.get(classesOf(db, uid))).docs.map(({ id }) => id);
-  for (const { role, classId } of users) {
-    if (role !== 'learner') refuse('notAllowed');
-    if (classId !== null && !ownClassIds.includes(classId)) refuse('alreadyLinked');
-  }
-}
 
 async function requireRoom(
   db: Firestore,
@@ -34,6 +22,24 @@ async function requireRoom(
   if (present.data().count + newcomers > LIMITS.learnersInClass) {
     refuse('classFull', `A class holds at most ${LIMITS.learnersInClass} learners.`);
   }
+}
+
+/** Those who are not in the class yet. Refuses unless the caller may put all of them there. */
+async function readMovers(
+  { db, uid }: Call,
+  transaction: Transaction,
+  learnerIds: string[],
+  classId: string | null,
+): Promise<User[]> {
+  const users = await readUsers(db, transaction, learnerIds);
+  const ownClassIds = (await transaction.get(classesOf(db, uid))).docs.map(({ id }) => id);
+  for (const user of users) {
+    if (user.role !== 'learner') refuse('notAllowed');
+    if (user.classId !== null && !ownClassIds.includes(user.classId)) refuse('alreadyLinked');
+  }
+  const movers = users.filter((user) => user.classId !== classId);
+  if (classId) await requireRoom(db, transaction, classId, movers.length);
+  return movers;
 }
 
 async function openThreads(
@@ -52,28 +58,38 @@ async function openThreads(
   }
 }
 
-export const placeLearners = callable('placeLearners', async (call, { learnerIds, classId }) => {
+/** A null target is the waiting list. */
+type Move = { teacher: User; target: SchoolClass | null };
+
+function placeGroup(call: Call, learnerIds: string[], { teacher, target }: Move): Promise<void> {
   const { db, now } = call;
-  const teacher = await requireTeacher(call);
-  const target = classId === null ? null : await requireOwnClass(call, classId);
+  const classId = target?.id ?? null;
   const joining = target && { classId: target.id, today: classDay(now, target.timeZone) };
 
-  await db.runTransaction(async (transaction) => {
-    const learners = await readUsers(db, transaction, learnerIds);
-    await requirePlaceable(call, transaction, learners);
-    const moving = learners.filter((learner) => learner.classId !== classId);
-    if (moving.length === 0) return;
+  return db.runTransaction(async (transaction) => {
+    const movers = await readMovers(call, transaction, learnerIds, classId);
+    if (movers.length === 0) return;
 
-    if (target) {
-      await requireRoom(db, transaction, target.id, moving.length);
-      await openThreads(db, transaction, teacher, moving);
-    }
-    for (const learner of moving) {
+    if (target) await openThreads(db, transaction, teacher, movers);
+    for (const learner of movers) {
       transaction.update(db.collection('users').doc(learner.id), placement(learner, joining));
       transaction.update(db.collection('leaderboard').doc(learner.id), { classId });
     }
+    const moverIds = movers.map(({ id }) => id);
+    await moveProgress(db, transaction, moverIds, classId);
   });
+}
 
-  // A whole class's progress is too much for one transaction. A repeated call finishes it.
-  await moveProgress(db, learnerIds);
+export const placeLearners = callable('placeLearners', async (call, { learnerIds, classId }) => {
+  const teacher = await requireTeacher(call);
+  const target = classId === null ? null : await requireOwnClass(call, classId);
+  // Everyone is checked first, so that a refusal leaves nobody moved.
+  await call.db.runTransaction((transaction) => readMovers(call, transaction, learnerIds, classId));
+
+  // A whole class is too much for one transaction. Each learner moves whole or not at all, so a
+  // call that is cut short leaves the rest on the teacher's list, to be placed again.
+  for (let start = 0; start < learnerIds.length; start += MOST_MOVED_AT_ONCE) {
+    const group = learnerIds.slice(start, start + MOST_MOVED_AT_ONCE);
+    await placeGroup(call, group, { teacher, target });
+  }
 });

@@ -17,9 +17,11 @@ function place(teacher, learners, schoolClass) {
   return teacher.call('placeLearners', { learnerIds, classId: schoolClass?.id ?? null });
 }
 
-async function fill(schoolClass, count) {
+/** Bare user documents, for where hundreds are needed. */
+async function aCrowd(count, classId) {
+  const crowd = Array.from({ length: count }, () => db.collection('users').doc(freshId()));
   const batch = db.batch();
-  for (let seat = 0; seat < count; seat += 1) {
+  for (const user of crowd) {
     const learner = newLearner({
       displayName: 'Ali',
       email: '',
@@ -27,9 +29,10 @@ async function fill(schoolClass, count) {
       language: 'tr',
       createdAt: 0,
     });
-    batch.set(db.collection('users').doc(freshId()), { ...learner, classId: schoolClass.id });
+    batch.set(user, { ...learner, classId });
   }
   await batch.commit();
+  return crowd;
 }
 
 test('a waiting learner joins the class, its leaderboard and a thread with its teacher', async () => {
@@ -60,13 +63,27 @@ test('coins and watch progress follow a learner to another class', async () => {
 test('the watch progress of a whole class moves in one call', async () => {
   const inClass = await aClass();
   const next = await aClass({ teacher: inClass.teacher });
-  const learners = await Promise.all(Array.from({ length: 30 }, () => aLearner({ inClass })));
+  const learners = await Promise.all(Array.from({ length: 31 }, () => aLearner({ inClass })));
   const progress = db.collection('lessonProgress');
   await Promise.all(learners.map(({ id }) => progress.add({ userId: id, classId: inClass.id })));
 
   await place(inClass.teacher, learners, next);
 
-  expect((await progress.where('classId', '==', next.id).get()).size).toBe(30);
+  expect((await progress.where('classId', '==', next.id).get()).size).toBe(31);
+});
+
+test('a call that is cut short leaves each learner in the same class as their progress', async () => {
+  const schoolClass = await aClass();
+  const learners = await Promise.all(Array.from({ length: 31 }, () => aWaitingLearner()));
+  const progress = db.collection('lessonProgress');
+  await Promise.all(learners.map(({ id }) => progress.add({ userId: id, classId: null })));
+  // The missing row fails the call when it comes to the last learner.
+  await db.collection('leaderboard').doc(learners.at(-1).id).delete();
+
+  await expect(place(schoolClass.teacher, learners, schoolClass)).rejects.toThrow();
+
+  expect(await readWhere('users', 'classId', schoolClass.id)).toHaveLength(30);
+  expect((await progress.where('classId', '==', schoolClass.id).get()).size).toBe(30);
 });
 
 test('a learner sent back to wait keeps their thread with the teacher', async () => {
@@ -91,13 +108,23 @@ test('placing a learner where they are keeps their joining day', async () => {
 
 test('a class takes its 500th learner and no more', async () => {
   const schoolClass = await aClass();
-  await fill(schoolClass, LIMITS.learnersInClass - 1);
+  await aCrowd(LIMITS.learnersInClass - 1, schoolClass.id);
 
   await place(schoolClass.teacher, [await aWaitingLearner()], schoolClass);
 
   await expect(
     place(schoolClass.teacher, [await aWaitingLearner()], schoolClass),
   ).rejects.toMatchObject({ refusal: 'classFull' });
+});
+
+test('501 learners at once are refused as too many, and none of them is linked', async () => {
+  const schoolClass = await aClass();
+  const waiting = await aCrowd(LIMITS.learnersInClass + 1, null);
+
+  await expect(place(schoolClass.teacher, waiting, schoolClass)).rejects.toMatchObject({
+    refusal: 'classFull',
+  });
+  expect(await readWhere('users', 'classId', schoolClass.id)).toEqual([]);
 });
 
 test("another teacher's learner cannot be taken", async () => {
