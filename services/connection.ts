@@ -8,6 +8,9 @@ import type { Services } from './types';
 
 export const PATIENCE_MS = 20_000;
 
+const PING_EVERY_MS = 10_000;
+const MOST_UNANSWERED_PINGS = 2;
+
 /** Tells React Query, and through it the rest of the app, about signal and foreground. */
 export function watchConnection({ firebase, reportError }: Services): () => void {
   // Our own requests show whether the server can be reached, so no third party is pinged.
@@ -46,4 +49,26 @@ export function withPatience<Result>(
     const timer = setTimeout(() => reject(new NoConnectionError()), patienceMs);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+}
+
+/**
+ * For a download that can rightly take minutes and reports no progress. It is given up only when
+ * `ping`, a small request sent beside it, goes unanswered too. The download is not cancelled.
+ */
+export function unlessStalled<Result>(
+  download: Promise<Result>,
+  ping: () => Promise<unknown>,
+): Promise<Result> {
+  let timer: ReturnType<typeof setInterval>;
+  let unanswered = 0;
+
+  return new Promise<Result>((resolve, reject) => {
+    download.then(resolve, reject);
+    timer = setInterval(async () => {
+      if (unanswered === MOST_UNANSWERED_PINGS) return reject(new NoConnectionError());
+      unanswered += 1;
+      const [{ status }] = await Promise.allSettled([ping()]);
+      if (status === 'fulfilled') unanswered = 0;
+    }, PING_EVERY_MS);
+  }).finally(() => clearInterval(timer));
 }

@@ -8,6 +8,7 @@ import {
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
+  limit,
   onSnapshot,
   type Query,
   query,
@@ -25,7 +26,7 @@ import {
   parseDocument,
 } from '@/domain/collections';
 
-import { requireConnection, withPatience } from './connection';
+import { requireConnection, unlessStalled, withPatience } from './connection';
 import type { ReportError } from './types';
 
 export type Watcher<Value> = { next: (value: Value) => void; error: (error: Error) => void };
@@ -51,10 +52,13 @@ export class Database {
     return this.readAll(name, await this.fetch(name, constraints));
   }
 
-  /** It has no time limit, as a whole coursebook can take minutes on a weak signal. */
+  /** Waits for as long as the server answers: a coursebook can take minutes on a weak signal. */
   async fetch(path: string, constraints: QueryConstraint[]): Promise<QuerySnapshot> {
     requireConnection();
-    return getDocsFromServer(this.query(path, constraints));
+    const wanted = this.query(path, constraints);
+    // A count is a request of its own, so it does not queue behind the documents.
+    const ping = (): Promise<unknown> => getCountFromServer(query(wanted, limit(1)));
+    return unlessStalled(getDocsFromServer(wanted), ping);
   }
 
   async count(name: CollectionName, constraints: QueryConstraint[]): Promise<number> {

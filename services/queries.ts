@@ -4,7 +4,7 @@ import type { MirroredName } from '@/domain/collections';
 
 import { withPatience } from './connection';
 import type { Database } from './database';
-import { isConnectionError } from './errors';
+import { isConnectionError, NoConnectionError } from './errors';
 import { type Copy, type Filters, Mirror } from './mirror';
 import type { Storage } from './storage';
 import type { ReportError } from './types';
@@ -12,6 +12,11 @@ import type { ReportError } from './types';
 const FRESH_FOR_MS = 15_000;
 
 export type Sources = { database: Database; storage: Storage; queryClient: QueryClient };
+
+/** A dropped request may get through at once. No signal, or a stall, has had its wait already. */
+function isWorthRepeating(error: unknown): boolean {
+  return isConnectionError(error) && !(error instanceof NoConnectionError);
+}
 
 export function createQueryClient(reportError: ReportError): QueryClient {
   return new QueryClient({
@@ -22,7 +27,7 @@ export function createQueryClient(reportError: ReportError): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: true,
         staleTime: FRESH_FOR_MS,
-        retry: (failures, error) => failures < 1 && isConnectionError(error),
+        retry: (failures, error) => failures < 1 && isWorthRepeating(error),
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
