@@ -4,6 +4,7 @@ export const REFUSALS = [
   'notAllowed',
   'notFound',
   'noAccount',
+  'notLearner',
   'notLinked',
   'alreadyLinked',
   'classFull',

@@ -5,6 +5,7 @@ import type { SyncReply } from '@/domain/callables';
 import { LIMITS } from '@/domain/limits';
 import type { Refusal } from '@/domain/refusals';
 
+import { refusalOf } from './errors';
 import { loadOutbox, type OutboxState, storeEntry, storeReceipt } from './outboxStorage';
 import type { Storage } from './storage';
 import type { ReportError } from './types';
@@ -109,11 +110,23 @@ export class Outbox {
   private async sendBatch(): Promise<void> {
     const waiting = this.state.getState().entries;
     this.sendWanted = false;
-    const reply = await this.parts.send(
+    const reply = await this.send(
       waiting.slice(0, LIMITS.actionsInSync).map(({ action }) => action),
     );
     if (waiting.length > LIMITS.actionsInSync) this.sendWanted = true;
     if (!this.closed) await this.settle(reply);
+  }
+
+  /** A refusal of the account holds for each of its actions. Any other failure is tried again. */
+  private async send(actions: Action[]): Promise<SyncReply> {
+    try {
+      return await this.parts.send(actions);
+    } catch (error) {
+      const refusal = refusalOf(error);
+      if (refusal !== 'notLearner' && refusal !== 'noAccount') throw error;
+      const outcomes = actions.map(({ id }) => ({ id, refusal }));
+      return { outcomes, coins: this.state.getState().confirmedCoins };
+    }
   }
 
   /** Pending turns into confirmed in one step, so the total never dips or counts twice. */

@@ -27,7 +27,7 @@ export async function readAccount({ db, uid }: Call, transaction: Transaction): 
   );
   const user = userSnapshot && readOne('users', userSnapshot);
   if (!user) refuse('noAccount');
-  if (user.role !== 'learner') refuse('notAllowed');
+  if (user.role !== 'learner') refuse('notLearner');
 
   const timeZone = await readTimeZone(db, user);
   const row = rowSnapshot && readOne('leaderboard', rowSnapshot);

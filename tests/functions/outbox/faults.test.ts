@@ -1,11 +1,14 @@
 import { DAY_MS } from '@/domain/classTime';
 import { editSentence } from '@/domain/sentences/editSentence';
+import { grantRole } from '@/functions/src/people/grantRole';
 import { dictation, rightAnswer, watch } from '@/tests/fixtures/actions';
 import {
   aDictationItem,
   aLearner,
   aLesson,
   aSentence,
+  auth,
+  db,
   read,
   readWhere,
   save,
@@ -138,4 +141,14 @@ test('an action refused for good does not hold up the one behind it', async () =
   expect(await phone.syncThrough(server(learner))).toBe(0);
 
   expect(await balanceOf(learner)).toBe(10);
+});
+
+test('a learner made staff meanwhile: the work leaves the outbox with its reason', async () => {
+  const { learner, phone } = await anAnswerWaitingOnAPhone();
+  await grantRole(db, auth, { email: learner.email, role: 'support', now: Date.now() });
+  const outbox = await phone.start(server(learner));
+
+  await outbox.sendNow();
+
+  expect(outbox.state.getState()).toMatchObject({ entries: [], refusal: 'notLearner' });
 });

@@ -44,7 +44,7 @@ test('a teacher cannot sync', async () => {
 
   const call = schoolClass.teacher.sync([rightAnswer(await aSentence(schoolClass))]);
 
-  await expect(call).rejects.toMatchObject({ refusal: 'notAllowed' });
+  await expect(call).rejects.toMatchObject({ refusal: 'notLearner' });
 });
 
 test('a late sync brings nothing of a deleted account back', async () => {
