@@ -55,7 +55,9 @@ export class Outbox {
     newAction: NewAction,
     { coins = 0, canWait = false }: AddOptions = {},
   ): Promise<Action> {
-    const action = actionSchema.parse({ ...newAction, id: this.parts.newId(), at: Date.now() });
+    // The latest draft or bookmark stands, so a clock that is put back must not reverse the order.
+    const at = Math.max(Date.now(), this.state.getState().entries.at(-1)?.action.at ?? 0);
+    const action = actionSchema.parse({ ...newAction, id: this.parts.newId(), at });
     const entry = { position: ++this.lastPosition, action, coins };
     await storeEntry(this.parts.storage, entry);
 
