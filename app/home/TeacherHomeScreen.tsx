@@ -39,7 +39,7 @@ export function TeacherHomeScreen(): ReactElement {
           <Tile
             illustration="trophy"
             title={t('leaderboard.ranking')}
-            caption={t('leaderboard.open')}
+            caption={t('home.rankingHint')}
             onPress={() => navigation.navigate('Leaderboard')}
           />
         </TileRow>

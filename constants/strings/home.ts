@@ -7,6 +7,7 @@ const en = {
   noUnread: 'You have read every message',
   allChats: 'See all chats',
   myClass: 'My class',
+  rankingHint: 'Who has earned the most coins',
   due: {
     title: 'What is due',
     study: 'Study assignment',
@@ -48,6 +49,7 @@ const tr: typeof en = {
   noUnread: 'Bütün mesajları okudun',
   allChats: 'Tüm sohbetleri gör',
   myClass: 'Sınıfım',
+  rankingHint: 'En çok jeton kazananlar',
   due: {
     title: 'Güncel ödevler',
     study: 'Çalışma ödevi',

@@ -41,7 +41,7 @@ const tr: typeof en = {
     A2: 'Temel bilgim var',
     B1: 'Sohbet edebiliyorum',
     B2: 'Rahatça konuşuyorum',
-    C1: 'Neredeyse akıcıyım',
+    C1: 'Neredeyse akıcı konuşuyorum',
   },
   otherAccount: 'Başka bir hesap kullan',
   waiting: 'Öğretmenin bekleniyor',

@@ -132,11 +132,11 @@ const tr: typeof en = {
   hints: {
     Learners: 'Sayfa, seviye ve sonuçlar',
     Classes: 'Adlar ve saat dilimleri',
-    LessonLibrary: 'Videolar, notlar ve son günler',
-    AssignmentLibrary: 'Son günü olan sorular',
+    LessonLibrary: 'Videolar, notlar ve tarihler',
+    AssignmentLibrary: 'Teslim tarihli sorular',
     Sentences: 'Kelime oyununun soruları',
     DictationLibrary: 'Dinleyip yazılacak kayıtlar',
-    ListeningLibrary: 'Sorulu ses kayıtları',
+    ListeningLibrary: 'Ses kayıtları ve soruları',
     MusicLibrary: 'Kelime oyununda çalan parçalar',
     MotivationSchedule: 'Salı ve perşembe mesajları',
   },
@@ -189,7 +189,7 @@ const tr: typeof en = {
   },
   pageAndLevel: {
     summary: 'Sayfa {{page}} · {{level}}',
-    forAll: 'Tüm sınıfın sayfası ve seviyesi',
+    forAll: 'Herkese sayfa ve seviye ata',
     wholeClass: 'Tüm sınıf',
     page: 'Kitap sayfası',
     pageHint: 'Kelime oyunu bu sayfaya kadar olan cümleleri sorar.',

@@ -33,7 +33,8 @@ export function ClassSwitcher(): ReactElement | null {
         onPress={() => setOpen(true)}
         style={styles.pill}
       >
-        <Text variant="label" numberOfLines={1} style={styles.name}>
+        {/* A teacher's classes often differ only in the level at the end of their names. */}
+        <Text variant="label" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
           {current.name}
         </Text>
         <Icon name="chevron-down" tone="muted" size={16} />
