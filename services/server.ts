@@ -7,15 +7,20 @@ import { requireConnection, withPatience } from './connection';
 export type CallServer = <Name extends CallableName>(
   name: Name,
   input: CallableInput<Name>,
+  extraTimeMs?: number,
 ) => Promise<CallableReply<Name>>;
 
 const CALL_TIMEOUT_MS = 45_000;
 
 export function connectServer(functions: Functions): CallServer {
-  return async <Name extends CallableName>(name: Name, input: CallableInput<Name>) => {
+  return async <Name extends CallableName>(
+    name: Name,
+    input: CallableInput<Name>,
+    extraTimeMs = 0,
+  ) => {
     requireConnection();
     const call = httpsCallable<CallableInput<Name>, CallableReply<Name>>(functions, name);
     // The SDK's own time limit starts only once it has a sign-in token, which can take minutes.
-    return (await withPatience(call(input), CALL_TIMEOUT_MS)).data;
+    return (await withPatience(call(input), CALL_TIMEOUT_MS + extraTimeMs)).data;
   };
 }

@@ -15,6 +15,9 @@ import type { Refusal } from '@/domain/refusals';
 /** Who is calling, as their sign-in token says, and when, by the server's clock. */
 export type Call = { db: Firestore; uid: string; email: string; now: Instant };
 
+// The default of a minute can be too short to link a full class, or to erase a long term's records.
+const OPTIONS = { region: FUNCTIONS_REGION, timeoutSeconds: 300 };
+
 type Inputs = { [Name in CallableName]: CallableInput<Name> };
 
 const parsers: {
@@ -38,7 +41,7 @@ export function callable<Name extends CallableName>(
   name: Name,
   handle: (call: Call, input: Inputs[Name]) => Promise<CallableReply<Name>>,
 ): CallableFunction<unknown, Promise<CallableReply<Name>>> {
-  return onCall({ region: FUNCTIONS_REGION }, ({ auth, data }) => {
+  return onCall(OPTIONS, ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
     const input = parsers[name].safeParse(withWellFormedText(data));
     if (!input.success) refuse('invalid', input.error.issues[0]?.message);

@@ -1,5 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import type { CallableInput } from '@/domain/callables';
 import { newTeacherThread } from '@/domain/chat/newThreads';
 import { classDay } from '@/domain/classTime';
 import type { SchoolClass, User } from '@/domain/documents/people';
@@ -80,7 +81,10 @@ function placeGroup(call: Call, learnerIds: string[], { teacher, target }: Move)
   });
 }
 
-export const placeLearners = callable('placeLearners', async (call, { learnerIds, classId }) => {
+export async function placeInGroups(
+  call: Call,
+  { learnerIds, classId }: CallableInput<'placeLearners'>,
+): Promise<void> {
   const teacher = await requireTeacher(call);
   const target = classId === null ? null : await requireOwnClass(call, classId);
   // Everyone is checked first, so that a refusal leaves nobody moved.
@@ -92,4 +96,6 @@ export const placeLearners = callable('placeLearners', async (call, { learnerIds
     const group = learnerIds.slice(start, start + MOST_MOVED_AT_ONCE);
     await placeGroup(call, group, { teacher, target });
   }
-});
+}
+
+export const placeLearners = callable('placeLearners', placeInGroups);

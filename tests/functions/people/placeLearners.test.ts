@@ -1,6 +1,7 @@
 import { teacherThreadId } from '@/domain/ids';
 import { LIMITS } from '@/domain/limits';
 import { newLearner } from '@/domain/people/newLearner';
+import { placeInGroups } from '@/functions/src/people/placeLearners';
 import {
   aClass,
   aLearner,
@@ -79,8 +80,10 @@ test('a call that is cut short leaves each learner in the same class as their pr
   await Promise.all(learners.map(({ id }) => progress.add({ userId: id, classId: null })));
   // The missing row fails the call when it comes to the last learner.
   await db.collection('leaderboard').doc(learners.at(-1).id).delete();
+  const call = { db, uid: schoolClass.teacherId, now: Date.now() };
+  const input = { learnerIds: learners.map(({ id }) => id), classId: schoolClass.id };
 
-  await expect(place(schoolClass.teacher, learners, schoolClass)).rejects.toThrow();
+  await expect(placeInGroups(call, input)).rejects.toThrow('NOT_FOUND');
 
   expect(await readWhere('users', 'classId', schoolClass.id)).toHaveLength(30);
   expect((await progress.where('classId', '==', schoolClass.id).get()).size).toBe(30);
