@@ -6,6 +6,7 @@ import { type SignedInUser, UserContext, useSession } from '@/contexts/session';
 import type { Loadable } from '@/hooks/loadable';
 import { useLive } from '@/hooks/useLive';
 import { showToast } from '@/hooks/useToast';
+import { refetchCutOff } from '@/services/queries';
 import { dropCacheOfClasses } from '@/services/staleCaches';
 
 import { ClassesProvider } from './ClassesProvider';
@@ -43,7 +44,7 @@ function AccountScreens(): ReactElement {
 
 /** Null until the person has given their name and level. */
 function useAccount(): Loadable<SignedInUser | null> {
-  const { uid, outbox, storage } = useSession();
+  const { uid, outbox, storage, queryClient } = useSession();
   return useLive<SignedInUser | null>(
     ['users', uid],
     (database, { next, error }) =>
@@ -54,6 +55,8 @@ function useAccount(): Loadable<SignedInUser | null> {
           const { coins, lastActiveAt, ...signedInUser } = user;
           outbox.noteBalance(coins);
           void dropCacheOfClasses(storage, user.pastClassIds);
+          // This also runs when a signal is back that the phone never reported as lost.
+          void refetchCutOff(queryClient);
           next(signedInUser);
         },
       }),

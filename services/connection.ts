@@ -11,19 +11,21 @@ export const PATIENCE_MS = 20_000;
 const PING_EVERY_MS = 10_000;
 const MOST_UNANSWERED_PINGS = 2;
 
+/** Left alone, Firestore sits out a back-off of up to a minute after the signal returns. */
+export function reconnect({ firebase, reportError }: Services): void {
+  if (!onlineManager.isOnline()) return;
+  Promise.all([disableNetwork(firebase.db), enableNetwork(firebase.db)]).catch(reportError);
+}
+
 /** Tells React Query, and through it the rest of the app, about signal and foreground. */
-export function watchConnection({ firebase, reportError }: Services): () => void {
+export function watchConnection(services: Services): () => void {
   // Our own requests show whether the server can be reached, so no third party is pinged.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
     onlineManager.setOnline(isConnected !== false);
   });
 
-  // Left alone, Firestore sits out a back-off of up to a minute after the signal returns.
-  const stopRestarting = onlineManager.subscribe((online) => {
-    if (online)
-      Promise.all([disableNetwork(firebase.db), enableNetwork(firebase.db)]).catch(reportError);
-  });
+  const stopReconnecting = onlineManager.subscribe(() => reconnect(services));
 
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
@@ -31,7 +33,7 @@ export function watchConnection({ firebase, reportError }: Services): () => void
 
   return () => {
     stopNetInfo();
-    stopRestarting();
+    stopReconnecting();
     appState.remove();
   };
 }

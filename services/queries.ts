@@ -34,6 +34,14 @@ export function createQueryClient(reportError: ReportError): QueryClient {
   });
 }
 
+/** Asks again for whatever the screen in view could not load for want of a signal. */
+export function refetchCutOff(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => isConnectionError(state.error) },
+    { cancelRefetch: false },
+  );
+}
+
 export function mirrorQuery<Name extends MirroredName>(
   { database, storage, queryClient }: Sources,
   name: Name,
