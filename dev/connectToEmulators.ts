@@ -7,10 +7,11 @@ import {
   type Persistence,
   signInWithCredential,
 } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/callables';
+import { openFirestore } from '@/services/openFirestore';
 import type { FirebaseConnection } from '@/services/types';
 
 import { type Account, googleIdToken } from './accounts';
@@ -22,7 +23,7 @@ export function connectToEmulators(
 ): FirebaseConnection {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'demo' });
   const auth = initializeAuth(app, { persistence });
-  const db = getFirestore(app);
+  const db = openFirestore(app);
   const functions = getFunctions(app, FUNCTIONS_REGION);
 
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });

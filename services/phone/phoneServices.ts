@@ -1,12 +1,12 @@
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { getStorage } from 'firebase/storage';
 import { Platform } from 'react-native';
 
 import { FUNCTIONS_REGION } from '@/domain/callables';
 
+import { openFirestore } from '../openFirestore';
 import { authStorage } from '../storage';
 import type { Services } from '../types';
 import { startCrashReports } from './crashReports';
@@ -33,7 +33,7 @@ export function createPhoneServices(settings: Settings): Services {
     Platform.OS === 'ios' ? settings.GOOGLE_IOS_CLIENT_ID : settings.GOOGLE_ANDROID_CLIENT_ID;
 
   return {
-    firebase: { auth, db: getFirestore(app), functions: getFunctions(app, FUNCTIONS_REGION) },
+    firebase: { auth, db: openFirestore(app), functions: getFunctions(app, FUNCTIONS_REGION) },
     signIn: () => signInWithGoogle(auth, googleClientId),
     mediaStore: createMediaStore(getStorage(app)),
     mediaCache: phoneMediaCache,
