@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui';
@@ -14,7 +14,10 @@ export function HearButton({ sentence, speech: { text, say } }: Props): ReactEle
   const { t } = useTranslation();
   const whole = fillGap(sentence.text, sentence.answer);
   const speaking = text === whole;
-  useEffect(() => () => say(null), [say]);
+  const stopReading = useEffectEvent(() => {
+    if (speaking) say(null);
+  });
+  useEffect(() => () => stopReading(), []);
   return (
     <IconButton
       icon={speaking ? 'stop' : 'volume-high'}
