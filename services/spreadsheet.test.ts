@@ -78,10 +78,19 @@ test('a sheet of notes is passed over', async () => {
   expect(plan).toMatchObject({ added: [{ page: 12 }], badRows: [] });
 });
 
-test('an option that the spreadsheet turned into a date is refused', async () => {
-  const { badRows } = await planFor(aWorkbook({ Book: [LIGHT.with(2, new Date('2026-05-01'))] }));
+test('a sheet whose gaps are dots is not mistaken for notes', async () => {
+  const { badRows } = await planFor(aWorkbook({ One: [LIGHT], Two: [LIGHT.with(1, 'A .....')] }));
 
-  expect(badRows).toMatchObject([{ problem: 'dateCell', column: 'answer' }]);
+  expect(badRows).toMatchObject([{ sheet: 'Two', problem: 'noGap' }]);
+});
+
+test.each([
+  ['May 1', new Date('2026-05-01')],
+  ['50%', 0.5],
+])('an answer "%s" that the spreadsheet converted is refused', async (_typed, stored) => {
+  const { badRows } = await planFor(aWorkbook({ Book: [LIGHT.with(2, stored)] }));
+
+  expect(badRows).toMatchObject([{ problem: 'convertedCell', column: 'answer' }]);
 });
 
 test('a workbook that is cut short is called damaged', async () => {

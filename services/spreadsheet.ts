@@ -31,14 +31,16 @@ function withoutCompression(workbook: Uint8Array): Uint8Array | null {
   return unpackedBytes <= MOST_UNPACKED_BYTES ? zipSync(parts, { level: 0 }) : null;
 }
 
+function wasConverted(value: WorkbookRow[number]): boolean {
+  return value instanceof Date || (typeof value === 'number' && !Number.isInteger(value));
+}
+
 function toRow(values: WorkbookRow, index: number): Row {
-  const dateCells: number[] = [];
-  const cells = values.map((value, position) => {
-    if (!(value instanceof Date)) return String(value ?? '');
-    dateCells.push(position);
-    return value.toISOString();
-  });
-  return { line: index + 1, cells, dateCells };
+  return {
+    line: index + 1,
+    cells: values.map((value) => String(value ?? '')),
+    convertedCells: values.flatMap((value, position) => (wasConverted(value) ? [position] : [])),
+  };
 }
 
 async function readWorkbook(bytes: Uint8Array): Promise<Reading> {

@@ -53,8 +53,9 @@ const en = {
     manyGaps: '“{{value}}” has more than one gap.',
     repeatedOption: '“{{value}}” is among the four options twice.',
     pictureNotHttps: '“{{value}}” is not a link that starts with https://.',
-    dateCell:
-      'The spreadsheet turned this into a date or time. Format the cell as text and retype it.',
+    linkAsMeaning: 'This is a link, so a cell before it is missing.',
+    convertedCell:
+      'The spreadsheet turned this into a date, time or decimal. Format the cell as text and retype it.',
     tooFewCells: '“{{value}}” is all in one cell. Use the same separator in every row.',
     tooManyCells:
       'There are too many cells, from “{{value}}” on. Put quotation marks around text that holds the separator.',
@@ -117,7 +118,9 @@ const tr: typeof en = {
     manyGaps: '“{{value}}” cümlesinde birden fazla boşluk var.',
     repeatedOption: '“{{value}}” dört seçenek arasında iki kez geçiyor.',
     pictureNotHttps: '“{{value}}”, https:// ile başlayan bir bağlantı değil.',
-    dateCell: 'Tablo programı bunu tarihe ya da saate çevirmiş. Hücreyi metin yapıp yeniden yaz.',
+    linkAsMeaning: 'Burada bir bağlantı var; önceki hücrelerden biri eksik.',
+    convertedCell:
+      'Tablo programı bunu tarihe, saate ya da ondalık sayıya çevirmiş. Hücreyi metin yapıp yeniden yaz.',
     tooFewCells: '“{{value}}” tek bir hücrede duruyor. Her satırda aynı ayırıcıyı kullan.',
     tooManyCells: '“{{value}}” ve sonrası fazla. İçinde ayırıcı geçen metni tırnak içine al.',
     repeatedRow: 'Aynı sayfa ve cümle şurada da var: {{other}}.',

@@ -11,14 +11,14 @@ function cellOf({ cells, layout }: SentenceRow, column: Column): string {
   return cells[layout.indexOf(column)] ?? '';
 }
 
-function faultInShape({ cells, layout, dateCells = [] }: SentenceRow): RowFault | null {
+function faultInShape({ cells, layout, convertedCells = [] }: SentenceRow): RowFault | null {
   const surplus = cells.slice(layout.length).find((cell) => cell !== '');
   if (surplus) return { problem: 'tooManyCells', column: null, value: surplus };
   if (cells.length === 1) return { problem: 'tooFewCells', column: null, value: cells.join('') };
 
-  for (const position of dateCells) {
+  for (const position of convertedCells) {
     const column = layout[position];
-    if (column) return { problem: 'dateCell', column, value: cells[position] ?? '' };
+    if (column) return { problem: 'convertedCell', column, value: cells[position] ?? '' };
   }
   return null;
 }
@@ -63,6 +63,11 @@ export function checkRow(row: SentenceRow): SentenceForm | RowFault {
   }
   if (link !== '' && !HTTPS_LINK.test(link)) {
     return { problem: 'pictureNotHttps', column: 'imageUrl', value: link };
+  }
+  // With a cell left out, the link slides into the meaning's place and the row still looks whole.
+  const { meaningTr } = checked.data;
+  if (HTTPS_LINK.test(meaningTr)) {
+    return { problem: 'linkAsMeaning', column: 'meaningTr', value: meaningTr };
   }
   return checked.data;
 }

@@ -8,6 +8,7 @@ export type SentenceRow = Row & Place & { layout: Layout };
 type Found = { ok: true; rows: SentenceRow[]; ignoredColumns: string[] };
 
 const MOST_CELLS_IN_TITLE = 2;
+const FEWEST_CELLS_IN_SENTENCE = 7;
 
 /** Titles and headers cannot explain more rows than this, so such a file is refused unread. */
 const MOST_ROWS_READ = 2 * LIMITS.sentencesInClass;
@@ -30,8 +31,12 @@ function hasGap({ cells }: Row): boolean {
   return cells.some((cell) => cell.includes(GAP));
 }
 
+function filledCells({ cells }: Row): string[] {
+  return cells.filter((cell) => cell !== '');
+}
+
 function isTitle(row: Row): boolean {
-  const filled = row.cells.filter((cell) => cell !== '');
+  const filled = filledCells(row);
   return filled.length <= MOST_CELLS_IN_TITLE && !hasGap(row) && !isWholeNumber(filled[0] ?? '');
 }
 
@@ -41,7 +46,9 @@ function hasWords({ cells }: Row): boolean {
 }
 
 function belongsToTable(row: Row): boolean {
-  return hasGap(row) || isHeader(row.cells);
+  const filled = filledCells(row);
+  const isFullRow = filled.length >= FEWEST_CELLS_IN_SENTENCE && isWholeNumber(filled[0] ?? '');
+  return isFullRow || hasGap(row) || isHeader(row.cells);
 }
 
 /** From the header on or, without one, from the first row that is more than a title. */

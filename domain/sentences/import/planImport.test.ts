@@ -77,6 +77,7 @@ test.each([
     'http://example.com',
     '1;A ___.;a;b;c;d;Anlam;http://example.com',
   ],
+  ['linkAsMeaning', 'meaningTr', 'https://a.example', '1;A ___.;a;b;c;Anlam;https://a.example'],
   ['tooManyCells', null, 'more', '1;A ___.;a;b;c;d;Anlam;;more'],
   ['tooFewCells', null, '1,A ___.,a,b,c,d,Anlam', '1,A ___.,a,b,c,d,Anlam'],
 ])('%s in column %s is named with its line and "%s"', (problem, column, value, row) => {

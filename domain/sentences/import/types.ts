@@ -2,8 +2,8 @@ export type Row = {
   /** Counted from 1, as an editor or a spreadsheet shows it. */
   line: number;
   cells: string[];
-  /** Positions of cells that a spreadsheet turned into a date or a time, losing what was typed. */
-  dateCells?: number[];
+  /** Positions of cells whose text a spreadsheet lost: `May 1` became a date, or `50%` 0.5. */
+  convertedCells?: number[];
 };
 
 /** Only the sheets of a workbook that has several are named. */
@@ -49,7 +49,8 @@ export type RowProblem =
   | 'manyGaps'
   | 'repeatedOption'
   | 'pictureNotHttps'
-  | 'dateCell'
+  | 'linkAsMeaning'
+  | 'convertedCell'
   | 'tooFewCells'
   | 'tooManyCells'
   | 'repeatedRow';
