@@ -21,6 +21,16 @@ const DASHES: Allowance = {
   },
 };
 
+/** A mark between digits joins them, yet `May 5,2020` lacks only the space of `May 5, 2020`. */
+const SPACE_AFTER_MARK: Allowance = {
+  pattern: /\d+(?:[.,:]\s*\d+)+/g,
+  allows(expected: string, typed: string): boolean {
+    return expected.replace(/\s/g, '') === typed.replace(/\s/g, '');
+  },
+};
+
+const ALLOWANCES = [SPACE_AFTER_MARK, TURKISH_MARKS, DASHES];
+
 function respell(typed: string, expected: string, { pattern, allows }: Allowance): string {
   const spellings: string[] = expected.match(pattern) ?? [];
   return typed.replace(pattern, (number) => {
@@ -31,5 +41,5 @@ function respell(typed: string, expected: string, { pattern, allows }: Allowance
 
 /** A typed number that is an expected one in another form takes the expected spelling. */
 export function respellNumbers(typed: string, expected: string): string {
-  return respell(respell(typed, expected, TURKISH_MARKS), expected, DASHES);
+  return ALLOWANCES.reduce((text, allowance) => respell(text, expected, allowance), typed);
 }

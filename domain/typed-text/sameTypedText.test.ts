@@ -5,6 +5,8 @@ test.each([
   ['the Turkish İ and ı', 'I like it', 'ı LİKE ıt'],
   ['punctuation', '“Yes, please!”', 'yes please'],
   ['a comma with no space after it', 'Yes, please', 'yes,please'],
+  ['no space after a comma between numbers', 'May 5, 2020', 'may 5,2020'],
+  ['a space after the colon of a time', 'at 7:30', 'at 7: 30'],
   ['the kind and number of spaces', 'I like tea', ' I\u00A0 like\n\ttea '],
   ['an invisible character', 'green tea', '\uFEFFgre\u00ADen t\u200Bea'],
   ['a curly apostrophe', "don't", 'don’t'],
