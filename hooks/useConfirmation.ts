@@ -7,6 +7,10 @@ export const useConfirmation = create<{ question: OpenQuestion | null }>(() => (
   question: null,
 }));
 
+export function declineQuestion(): void {
+  useConfirmation.getState().question?.answer(false);
+}
+
 /** Do not ask while a sheet is open: iOS shows one at a time. */
 export function askToConfirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {

@@ -1,8 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { askToConfirm } from './useConfirmation';
+import { askToConfirm, declineQuestion } from './useConfirmation';
 import { useMicrophoneOn } from './useMicrophoneOn';
 
 /** Asks before unsaved changes are left behind. Gives a function that leaves without asking. */
@@ -19,6 +19,8 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
 
   return () => {
     finished.current = true;
-    navigation.goBack();
+    // A slow save can end under the question, or under a screen that a notification has opened.
+    declineQuestion();
+    navigation.dispatch((stack) => ({ ...CommonActions.goBack(), target: stack.key }));
   };
 }

@@ -1,25 +1,21 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { declineQuestion, useConfirmation } from '@/hooks/useConfirmation';
 
 import { Button } from './Button';
 import { Column } from './Layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-function decline(): void {
-  useConfirmation.getState().question?.answer(false);
-}
-
 /** Shows the question that `askToConfirm` asked. */
 export function Confirmation(): ReactElement | null {
   const { t } = useTranslation();
   const { question } = useConfirmation();
-  useEffect(() => decline, []);
+  useEffect(() => declineQuestion, []);
   if (!question) return null;
   return (
-    <Sheet visible title={question.title} onClose={decline}>
+    <Sheet visible title={question.title} onClose={declineQuestion}>
       <Column gap="lg">
         <Text tone="muted">{question.body}</Text>
         <Button
@@ -28,7 +24,7 @@ export function Confirmation(): ReactElement | null {
           onPress={() => question.answer(true)}
         />
       </Column>
-      <Button label={t('common.cancel')} variant="secondary" onPress={decline} />
+      <Button label={t('common.cancel')} variant="secondary" onPress={declineQuestion} />
     </Sheet>
   );
 }
