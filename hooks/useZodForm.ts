@@ -1,7 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { ZodIssueOptionalMessage, ZodType, ZodTypeDef } from 'zod/v3';
@@ -32,6 +38,14 @@ function issueText(issue: ZodIssueOptionalMessage, problems: Problems, t: TFunct
   }
 }
 
+/** Errors nest as the values do, down to one that has a message. */
+function namesOfFaults(errors: object, prefix: string = ''): string[] {
+  return Object.entries(errors).flatMap(([key, error]) => {
+    if (!error) return [];
+    return 'message' in error ? [prefix + key] : namesOfFaults(error, `${prefix}${key}.`);
+  });
+}
+
 /** A form checked by a domain schema, with its errors in the person's language. */
 export function useZodForm<Input extends FieldValues, Output>(
   schema: ZodType<Output, ZodTypeDef & { typeName: string }, Input>,
@@ -59,6 +73,20 @@ export function useZodForm<Input extends FieldValues, Output>(
   useEffect(() => {
     if (submitCount > 0 && !isSubmitSuccessful) pointToFaults();
   }, [submitCount, isSubmitSuccessful]);
+
+  // One field can mend another's error, and the form itself checks only the field that changed.
+  const { subscribe, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ errors = {}, type }) => {
+          const faults = namesOfFaults(errors) as FieldPath<Input>[];
+          if (type === 'change' && faults.length > 0) void trigger(faults);
+        },
+      }),
+    [subscribe, trigger],
+  );
 
   return form;
 }

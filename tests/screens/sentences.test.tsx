@@ -55,6 +55,20 @@ test('the editor refuses a wrong option that repeats the answer', async () => {
   expect(await screen.findByText('The four options must all be different.')).toBeOnTheScreen();
 });
 
+test('an error goes once a change to another field has mended it', async () => {
+  const schoolClass = await aClass();
+  await aSentence(schoolClass, { answer: 'tea' });
+  await openAsTeacher(schoolClass, /Sentences/);
+  await press(/I drink tea/);
+  await fill('Wrong option 2', 'tea');
+  await press('Save');
+  await screen.findByText(/must all be different/);
+
+  await fill('Answer', 'water');
+
+  await waitFor(() => expect(screen.queryAllByText(/must all be different/).length).toBe(0));
+});
+
 test('a deleted sentence leaves the list, and stays as a marker', async () => {
   const schoolClass = await aClass();
   const sentence = await aSentence(schoolClass);
