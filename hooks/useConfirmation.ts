@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-type Question = { title: string; body: string; action: string; destructive?: boolean };
+export type Question = { title: string; body: string; action: string; destructive?: boolean };
 type OpenQuestion = Question & { answer: (confirmed: boolean) => void };
 
 export const useConfirmation = create<{ question: OpenQuestion | null }>(() => ({

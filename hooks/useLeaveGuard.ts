@@ -2,19 +2,20 @@ import { CommonActions, useNavigation, usePreventRemove } from '@react-navigatio
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { askToConfirm, declineQuestion } from './useConfirmation';
+import { askToConfirm, declineQuestion, type Question } from './useConfirmation';
 import { useMicrophoneOn } from './useMicrophoneOn';
 
 /** Asks before unsaved changes are left behind. Gives a function that leaves without asking. */
-export function useLeaveGuard(hasChanges: boolean): () => void {
+export function useLeaveGuard(hasChanges: boolean, ownQuestion?: Question): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const recording = useMicrophoneOn();
   const finished = useRef(false);
 
   usePreventRemove(hasChanges || recording, async ({ data }) => {
-    const question = { ...t('common.discard', { returnObjects: true }), destructive: true };
-    if (finished.current || (await askToConfirm(question))) navigation.dispatch(data.action);
+    const question = ownQuestion ?? t('common.discard', { returnObjects: true });
+    if (finished.current || (await askToConfirm({ ...question, destructive: true })))
+      navigation.dispatch(data.action);
   });
 
   return () => {

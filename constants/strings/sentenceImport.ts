@@ -28,6 +28,11 @@ const en = {
   save_other: 'Import {{count}} sentences',
   startOver: 'Change the rows',
   saving: 'Saving: {{saved}} of {{total}}',
+  stop: {
+    title: 'Stop the import?',
+    body: 'What is saved so far stays. Import the same rows again to add the rest.',
+    action: 'Stop',
+  },
   stopped: 'Stopped after {{saved}} of {{total}}',
   stoppedHint: 'Try again to save the rest. Nothing is added twice.',
   done: 'Sentences imported',
@@ -92,6 +97,11 @@ const tr: typeof en = {
   save_other: '{{count}} cümleyi aktar',
   startOver: 'Satırları değiştir',
   saving: 'Kaydediliyor: {{saved}} / {{total}}',
+  stop: {
+    title: 'Aktarım durdurulsun mu?',
+    body: 'Kaydedilenler kalır. Gerisini eklemek için aynı satırları yeniden aktar.',
+    action: 'Durdur',
+  },
   stopped: 'Aktarım durdu: {{saved}} / {{total}}',
   stoppedHint: 'Kalanlar için tekrar dene. Hiçbir cümle iki kez eklenmez.',
   done: 'Cümleler aktarıldı',

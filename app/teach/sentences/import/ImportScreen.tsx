@@ -16,11 +16,12 @@ export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const [pasted, setPasted] = useState('');
   const hasPasted = pasted.trim() !== '';
-  const leave = useLeaveGuard(hasPasted);
   const { preview, refusal, progress, checkPasted, checkFile, save, startOver } = useImport(() => {
     showToast(t('sentenceImport.done'));
     leave();
   });
+  const stopQuestion = t('sentenceImport.stop', { returnObjects: true });
+  const leave = useLeaveGuard(hasPasted || save.busy, save.busy ? stopQuestion : undefined);
   const header = <Header title={t('sentenceImport.title')} subtitle={useClass().name} />;
 
   if (preview) {

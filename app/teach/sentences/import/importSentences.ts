@@ -15,6 +15,7 @@ const SENTENCES_IN_BATCH = 100;
 export type Progress = { saved: number; total: number };
 
 type Target = { session: Session; classId: string };
+type Saving = { signal: AbortSignal; onProgress: (progress: Progress) => void };
 
 /** A batch that timed out can still arrive, so it is waited for: else it would be added twice. */
 async function sentencesOnServer({ session, classId }: Target): Promise<Sentence[]> {
@@ -38,7 +39,7 @@ export async function previewImport(
 export async function importSentences(
   reading: Reading,
   target: Target,
-  onProgress: (progress: Progress) => void,
+  { signal, onProgress }: Saving,
 ): Promise<ImportPlan | ImportRefusal> {
   const { session, classId } = target;
   const existing = await sentencesOnServer(target);
@@ -50,7 +51,7 @@ export async function importSentences(
   const sentences = [...plan.updated, ...added];
 
   // One batch after another: a phone asks for what is newer than the last change that it saw.
-  for (let saved = 0; saved < sentences.length; saved += SENTENCES_IN_BATCH) {
+  for (let saved = 0; saved < sentences.length && !signal.aborted; saved += SENTENCES_IN_BATCH) {
     onProgress({ saved, total: sentences.length });
     const batch = sentences.slice(saved, saved + SENTENCES_IN_BATCH);
     await session.database.save('sentences', ...batch);

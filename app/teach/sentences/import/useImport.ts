@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useClass } from '@/contexts/classes';
 import { useServices } from '@/contexts/services';
@@ -35,6 +35,10 @@ export function useImport(onImported: () => void): Import {
   const [preview, setPreview] = useState<Preview | null>(null);
   const [refusal, setRefusal] = useState<ImportRefusal | null>(null);
   const [progress, setProgress] = useState<Progress | null>(null);
+  const saving = useRef<AbortController | null>(null);
+
+  // Left to run unseen, an import would add its rows a second time beside one that is started anew.
+  useEffect(() => () => saving.current?.abort(), []);
 
   function show(reading: Reading, plan: ImportPlan | ImportRefusal): void {
     setPreview(plan.ok ? { reading, plan } : null);
@@ -57,7 +61,9 @@ export function useImport(onImported: () => void): Import {
 
   const save = useTask(
     async (reading: Reading) => {
-      const plan = await importSentences(reading, target, setProgress);
+      saving.current = new AbortController();
+      const { signal } = saving.current;
+      const plan = await importSentences(reading, target, { signal, onProgress: setProgress });
       if (!plan.ok) show(reading, plan);
       return plan.ok;
     },
