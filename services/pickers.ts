@@ -1,6 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  type ImagePickerAsset,
+  launchImageLibraryAsync,
+  type MediaType,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 
 import { readAudioDuration } from './audio';
 import { checkFile } from './media';
@@ -15,6 +20,16 @@ export async function pickDocument(mimeTypes: string[]): Promise<LocalFile | nul
   if (!picked) return null;
   const { uri, name, mimeType = 'application/octet-stream', size = 0 } = picked;
   return { uri, name, mimeType, bytes: size };
+}
+
+async function pickFromGallery(type: MediaType): Promise<ImagePickerAsset | undefined> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: [type],
+    quality: PHOTO_QUALITY,
+    // Else an iPhone hands over HEIC and HEVC files, which a cheap Android phone may not open.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  return assets?.[0];
 }
 
 function fileOf(picked: ImagePickerAsset, usualMimeType: string): LocalFile {
@@ -38,7 +53,7 @@ async function shrink({ uri, width, height, mimeType }: ImagePickerAsset): Promi
 
 /** Null when the person backs out. It rejects a file that could not be uploaded. */
 export async function pickPicture(files: Pick<Files, 'describe'>): Promise<LocalFile | null> {
-  const [picked] = (await launchImageLibraryAsync({ quality: PHOTO_QUALITY })).assets ?? [];
+  const picked = await pickFromGallery('images');
   if (!picked) return null;
   const isLarge = Math.max(picked.width, picked.height) > LONGEST_SIDE;
   const file = isLarge ? await files.describe(await shrink(picked)) : fileOf(picked, 'image/jpeg');
@@ -48,7 +63,7 @@ export async function pickPicture(files: Pick<Files, 'describe'>): Promise<Local
 
 /** Null when the person backs out. It rejects a file that could not be uploaded. */
 export async function pickVideo(): Promise<LocalFile | null> {
-  const [picked] = (await launchImageLibraryAsync({ mediaTypes: ['videos'] })).assets ?? [];
+  const picked = await pickFromGallery('videos');
   if (!picked) return null;
   const file = fileOf(picked, 'video/mp4');
   checkFile(file, 'video');
