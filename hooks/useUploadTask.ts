@@ -5,6 +5,7 @@ import type { MediaKind } from '@/services/errors';
 import type { MediaSource } from '@/services/media';
 
 import { useShowError } from './useErrors';
+import { useSavingForm } from './useSavingForm';
 import { type Task, type TaskOptions, useTask } from './useTask';
 
 /** Gives the path for a document, uploading the source first if it is still on the phone. */
@@ -69,9 +70,13 @@ export function useUploadTask<Input, Result = void>(
     if (!attempt.current?.signal.aborted) showError(error);
   }
 
-  return {
-    ...useTask(work, { ...options, onError }),
-    progress,
-    cancel: () => attempt.current?.abort(),
-  };
+  const task = useTask(work, { ...options, onError });
+
+  useEffect(() => {
+    if (!task.busy) return;
+    useSavingForm.setState(true);
+    return () => useSavingForm.setState(false);
+  }, [task.busy]);
+
+  return { ...task, progress, cancel: () => attempt.current?.abort() };
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
+import { useSavingForm } from '@/hooks/useSavingForm';
+
 import { Field, Input } from '../ui';
 import type { FormFieldProps } from './fieldProps';
 
@@ -16,6 +18,7 @@ export function FormText<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const locked = useSavingForm();
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Input
@@ -23,6 +26,7 @@ export function FormText<Values extends FieldValues, Output>({
         label={label}
         value={value}
         invalid={fieldState.invalid}
+        readOnly={locked}
         onChangeText={onChange}
         onBlur={onBlur}
         {...input}

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '@/constants/theme';
+import { DISABLED_OPACITY, SPACE } from '@/constants/theme';
+import { useSavingForm } from '@/hooks/useSavingForm';
 
 import { useFaultRef } from './FaultScrollView';
 import { Icon } from './Icon';
@@ -12,8 +13,9 @@ type Props = { label: string; hint?: string; error?: string; children: ReactNode
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, children }: Props): ReactElement {
   const faultRef = useFaultRef();
+  const locked = useSavingForm();
   return (
-    <View ref={error ? faultRef : null} style={styles.field}>
+    <View ref={error ? faultRef : null} style={[styles.field, locked && styles.locked]}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
@@ -42,5 +44,6 @@ export function FieldError({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
+  locked: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
   error: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

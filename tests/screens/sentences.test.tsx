@@ -135,16 +135,21 @@ test('a much-missed sentence shows the wrong option picked most', async () => {
   expect(await screen.findByText('Most picked instead: “rain” (2×)')).toBeOnTheScreen();
 });
 
-test('an uploaded track takes its title and duration from the file', async () => {
-  const { teacher } = await aClass();
-  await openAsTeacher({ teacher }, /Music/);
+async function chooseTrack(teacher) {
+  const app = await openAsTeacher({ teacher }, /Music/);
   getDocumentAsync.mockResolvedValueOnce({
     assets: [{ uri: 'file:///ferry.m4a', name: 'Ferry.m4a', mimeType: 'audio/mp4', size: 5 }],
   });
-
   await press('Add a track');
   await press('Choose file: Audio');
   await screen.findByDisplayValue('Ferry');
+  return app;
+}
+
+test('an uploaded track takes its title and duration from the file', async () => {
+  const { teacher } = await aClass();
+  await chooseTrack(teacher);
+
   await press('Save');
 
   await waitFor(async () =>
@@ -152,4 +157,13 @@ test('an uploaded track takes its title and duration from the file', async () =>
       { title: 'Ferry', durationSec: audio.durationSec },
     ]),
   );
+});
+
+test('a form takes no typing while its file goes up', async () => {
+  const app = await chooseTrack((await aClass()).teacher);
+  jest.spyOn(app.mediaStore, 'upload').mockReturnValue(new Promise(() => {}));
+
+  await press('Save');
+
+  await waitFor(() => expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true));
 });
