@@ -23,7 +23,8 @@ export function FormAudio<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-}: FormFieldProps<Values, Output>): ReactElement {
+  onChooseFile,
+}: FormFieldProps<Values, Output> & { onChooseFile?: (fileName: string) => void }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const chosen: AudioChoice | null | undefined = field.value;
@@ -39,7 +40,12 @@ export function FormAudio<Values extends FieldValues, Output>({
     if (audio) field.onChange(audio);
   }
 
-  const choose = useTask(pickAudio, { onDone: take });
+  const choose = useTask(pickAudio, {
+    onDone: (audio) => {
+      take(audio);
+      if (audio) onChooseFile?.(audio.source.name);
+    },
+  });
   const record = useTask(() => requestRecordingPermissionsAsync(), {
     onDone: ({ granted }) => {
       player.stop();

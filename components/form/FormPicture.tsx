@@ -32,6 +32,7 @@ export function FormPicture<Values extends FieldValues, Output>({
           variant="secondary"
           icon="image-outline"
           label={t(field.value ? 'common.media.changePicture' : 'common.media.choosePicture')}
+          busy={choose.busy}
           onPress={choose.run}
         />
         {field.value && (

@@ -7,6 +7,13 @@ import { useSavingForm } from '@/hooks/useSavingForm';
 import { Field, Input } from '../ui';
 import type { FormFieldProps } from './fieldProps';
 
+/** For one sentence: it wraps, and Return ends it. */
+export const WRAPPING_LINE: TextInputProps = {
+  multiline: true,
+  submitBehavior: 'blurAndSubmit',
+  returnKeyType: 'done',
+};
+
 export function FormText<Values extends FieldValues, Output>({
   control,
   name,
@@ -27,6 +34,8 @@ export function FormText<Values extends FieldValues, Output>({
         value={value}
         invalid={fieldState.invalid}
         readOnly={locked}
+        // iOS lifts a multiline box above the keyboard only if the box does not scroll itself.
+        scrollEnabled={false}
         onChangeText={onChange}
         onBlur={onBlur}
         {...input}

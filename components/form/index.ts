@@ -1,3 +1,4 @@
+export * from './AddButton';
 export * from './FormAudio';
 export * from './FormChips';
 export * from './FormDay';

@@ -7,7 +7,7 @@ const en = {
   tooManyWords: 'Use at most {{limit}} words.',
   wordings: {
     title: 'Other accepted wordings',
-    hint: "“2” for “two” or “I'm” for “I am” is a mistake unless you add the whole text that way too. You can add {{limit}}.",
+    hint: "“2” for “two” or “I'm” for “I am” is a mistake unless you add the whole text that way too.",
     suggestion: 'Accept this too?',
     accept: 'Accept: {{text}}',
     label: 'Wording {{number}}',
@@ -33,12 +33,12 @@ const tr: typeof en = {
   words_one: '{{count}} kelime',
   words_other: '{{count}} kelime',
   transcript: 'Metin',
-  transcriptHint: 'Söylenenin aynısı, en fazla {{limit}} kelime.',
+  transcriptHint: 'Kayıtta söyleneni aynen yaz. En fazla {{limit}} kelime.',
   noWords: 'En az bir kelime yaz.',
   tooManyWords: 'En fazla {{limit}} kelime kullan.',
   wordings: {
     title: 'Kabul edilen diğer yazımlar',
-    hint: "Metnin tamamını o haliyle de eklemezsen “two” yerine “2”, “I am” yerine “I'm” hata sayılır. {{limit}} tane ekleyebilirsin.",
+    hint: "Metnin tamamını o haliyle de eklemezsen “two” yerine “2”, “I am” yerine “I'm” hata sayılır.",
     suggestion: 'Bu da kabul edilsin mi?',
     accept: 'Kabul et: {{text}}',
     label: '{{number}}. yazım',

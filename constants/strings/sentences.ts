@@ -78,7 +78,7 @@ const tr: typeof en = {
     newTitle: 'Yeni cümle',
     editTitle: 'Cümleyi düzenle',
     textHint: 'Eksik kelimenin yerine ___ yaz.',
-    pictureHint: 'İsteğe bağlı. En iyi yatay resimler sığar.',
+    pictureHint: 'İsteğe bağlı. Yatay bir resim daha iyi durur.',
     preview: 'Önizleme',
     previewCaption: 'Öğrencinin göreceği gibi',
     previewHint: 'Boşlukta denemek için bir seçeneğe dokun. Öğrenciler karışık sırayla görür.',

@@ -7,7 +7,7 @@ import { splitWords } from '../typed-text/splitWords';
 export const wordingSchema = dictationItemSchema.shape.transcript
   .refine((text) => splitWords(text).length > 0, { params: { problem: 'noWords' } })
   .refine((text) => splitWords(text).length <= LIMITS.transcriptWords, {
-    params: { problem: 'tooManyWords', limit: LIMITS.transcriptWords },
+    params: { problem: 'tooManyWords' },
   });
 
 const wordingRowSchema = z.object({ text: wordingSchema }).transform(({ text }) => text);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormText } from '@/components/form';
-import { Button, Column, IconButton, Notice, Row, SectionTitle, Text } from '@/components/ui';
+import { AddButton, FormText } from '@/components/form';
+import { Column, IconButton, Notice, Row, SectionTitle, Text } from '@/components/ui';
 import { suggestWordings } from '@/domain/dictation/suggestWordings';
 import { LIMITS } from '@/domain/limits';
 
@@ -19,7 +19,7 @@ export function OtherWordings({ control }: Pick<DictationForm, 'control'>): Reac
     <Column gap="sm">
       <SectionTitle title={t('dictationEditor.wordings.title')} />
       <Text variant="caption" tone="muted">
-        {t('dictationEditor.wordings.hint', { limit: LIMITS.otherWordings })}
+        {t('dictationEditor.wordings.hint')}
       </Text>
       {suggestions.map((text) => (
         <Notice
@@ -59,11 +59,10 @@ export function OtherWordings({ control }: Pick<DictationForm, 'control'>): Reac
           </Row>
         );
       })}
-      <Button
-        variant="secondary"
-        icon="add"
+      <AddButton
         label={t('dictationEditor.wordings.add')}
-        disabled={fields.length >= LIMITS.otherWordings}
+        count={fields.length}
+        limit={LIMITS.otherWordings}
         onPress={() => append({ text: transcript })}
       />
     </Column>

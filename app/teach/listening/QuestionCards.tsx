@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormChips, FormText } from '@/components/form';
-import { Button, Card, IconButton, SectionTitle } from '@/components/ui';
+import { AddButton, FormChips, FormText, WRAPPING_LINE } from '@/components/form';
+import { Card, IconButton, SectionTitle } from '@/components/ui';
 import { LIMITS } from '@/domain/limits';
 import { FEWEST_OPTIONS, OPTION_LETTERS } from '@/domain/listening/listeningForm';
 import { askToConfirm } from '@/hooks/useConfirmation';
@@ -17,7 +17,6 @@ type Props = Pick<ListeningForm, 'control'>;
 export function QuestionCards({ control }: Props): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'questions' });
-  const full = fields.length >= LIMITS.questions;
 
   async function askToRemove(index: number): Promise<void> {
     const question = t('listening.editor.removeQuestion', { returnObjects: true });
@@ -44,15 +43,10 @@ export function QuestionCards({ control }: Props): ReactElement {
           </Card>
         );
       })}
-      <Button
-        variant="secondary"
-        icon="add"
-        label={
-          full
-            ? t('errors.field.tooHigh', { limit: LIMITS.questions })
-            : t('listening.editor.addQuestion')
-        }
-        disabled={full}
+      <AddButton
+        label={t('listening.editor.addQuestion')}
+        count={fields.length}
+        limit={LIMITS.questions}
         onPress={() => append(blankQuestion())}
       />
     </>
@@ -67,6 +61,8 @@ function QuestionInputs({ control, index }: Props & { index: number }): ReactEle
         control={control}
         name={`questions.${index}.prompt`}
         label={t('listening.editor.prompt')}
+        autoCorrect={false}
+        {...WRAPPING_LINE}
       />
       {OPTION_LETTERS.map((letter, box) => (
         <FormText
@@ -75,6 +71,7 @@ function QuestionInputs({ control, index }: Props & { index: number }): ReactEle
           name={`questions.${index}.options.${box}`}
           label={t('listening.editor.option', { letter })}
           placeholder={box < FEWEST_OPTIONS ? undefined : t('listening.editor.optional')}
+          autoCorrect={false}
         />
       ))}
       <FormChips

@@ -1,5 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod/v3';
 
@@ -28,11 +27,10 @@ export function TrackEditor({ track }: { track?: MusicTrack }): ReactElement {
   });
   const leave = useLeaveGuard(formState.isDirty);
 
-  const source = useWatch({ control, name: 'audio' })?.source;
-  useEffect(() => {
-    if (typeof source !== 'object' || getValues('title') !== '') return;
-    setValue('title', source.name.replace(/\.\w+$/, ''), { shouldValidate: true });
-  }, [source, getValues, setValue]);
+  function suggestTitle(fileName: string): void {
+    if (getValues('title') !== '') return;
+    setValue('title', fileName.replace(/\.\w+$/, ''), { shouldValidate: true });
+  }
 
   async function saveTrack(
     { title, audio }: z.infer<typeof formSchema>,
@@ -81,6 +79,7 @@ export function TrackEditor({ track }: { track?: MusicTrack }): ReactElement {
           name="audio"
           label={t('music.editor.audio')}
           hint={t('music.editor.audioHint', { megabytes: LIMITS.uploadBytes.audio / MEGABYTE })}
+          onChooseFile={suggestTitle}
         />
         <FormText control={control} name="title" label={t('music.editor.name')} />
       </Scroll>

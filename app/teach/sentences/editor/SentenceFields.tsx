@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FormPicture, FormText } from '@/components/form';
+import { FormPicture, FormText, WRAPPING_LINE } from '@/components/form';
 import { Row } from '@/components/ui';
 
 import type { EditorControl } from './editorForm';
@@ -13,12 +13,6 @@ const OPTIONS = [
   { name: 'distractors.1', column: 'distractor2' },
   { name: 'distractors.2', column: 'distractor3' },
 ] as const;
-
-const WRAPPING_LINE = {
-  multiline: true,
-  submitBehavior: 'blurAndSubmit',
-  returnKeyType: 'done',
-} as const;
 
 export function SentenceFields({ control }: { control: EditorControl }): ReactElement {
   const { t } = useTranslation();
