@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissedWords } from '@/app/dictation/MissedWords';
-import { Chips, EmptyState, List, Loaded } from '@/components/ui';
+import { Chips, EmptyState, List, NotLoaded, Scroll } from '@/components/ui';
 import type { MissedWord } from '@/domain/dictation/mostMissedWords';
 import type { DictationItem } from '@/domain/documents/practice';
 
@@ -26,28 +26,33 @@ export function ClassResults({ item }: { item: DictationItem }): ReactElement {
     />
   );
 
+  const report = source.data;
+  if (!report)
+    return (
+      <Scroll>
+        <TranscriptCard item={item} />
+        <NotLoaded from={source} compact />
+      </Scroll>
+    );
+
   return (
-    <Loaded from={source}>
-      {(report) => (
-        <List
-          header={
+    <List
+      header={
+        <>
+          <TranscriptCard item={item} />
+          {report.learners.length > 0 && (
             <>
-              <TranscriptCard item={item} />
-              {report.learners.length > 0 && (
-                <>
-                  <ReportSummary report={report} />
-                  <Chips choices={choices} value={view} onChange={setView} />
-                </>
-              )}
+              <ReportSummary report={report} />
+              <Chips choices={choices} value={view} onChange={setView} />
             </>
-          }
-          items={view === 'learners' ? report.learners : []}
-          renderRow={(learner) => <LearnerResultRow itemId={item.id} learner={learner} />}
-          empty={view === 'learners' ? noLearners : <ClassWords words={report.missedWords} />}
-          onRefresh={source.refetch}
-        />
-      )}
-    </Loaded>
+          )}
+        </>
+      }
+      items={view === 'learners' ? report.learners : []}
+      renderRow={(learner) => <LearnerResultRow itemId={item.id} learner={learner} />}
+      empty={view === 'learners' ? noLearners : <ClassWords words={report.missedWords} />}
+      onRefresh={source.refetch}
+    />
   );
 }
 

@@ -15,7 +15,7 @@ export function ReportSummary({ report }: { report: ClassReport }): ReactElement
         <ProgressRing
           size="medium"
           tone="right"
-          fraction={triedCount / Math.max(1, learners.length)}
+          fraction={triedCount / learners.length}
           label={`${triedCount}/${learners.length}`}
         />
         <Column gap="none" fill>
