@@ -24,7 +24,7 @@ type Props<Item> = {
   titleOf: (item: Item) => string;
   detailOf: (item: Item) => string;
   onOpen: (itemId: string) => void;
-  onAdd: () => void;
+  onAdd: (level?: Level) => void;
 };
 
 /** A teacher's own clips, newest first. */
@@ -48,7 +48,13 @@ export function ClipLibraryScreen<Item extends Clip>({
   return (
     <Screen
       header={<Header title={t(`${kind}.title`)} subtitle={t('clips.library.shared')} />}
-      footer={<Button icon="add" label={t('clips.library.add')} onPress={onAdd} />}
+      footer={
+        <Button
+          icon="add"
+          label={t('clips.library.add')}
+          onPress={() => onAdd(level === 'all' ? undefined : level)}
+        />
+      }
     >
       <Chips<Level | 'all'>
         choices={[{ value: 'all', label: t('common.all') }, ...LEVEL_CHOICES]}

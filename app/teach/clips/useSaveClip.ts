@@ -23,8 +23,8 @@ type Options<Fields> = {
   onDone: () => void;
 };
 
-export function clipFieldsOf(saved: Clip | null): Partial<ClipFields> {
-  if (!saved) return { level: 'A1', audio: undefined };
+export function clipFieldsOf(saved: Clip | null, level: Level = 'A1'): Partial<ClipFields> {
+  if (!saved) return { level, audio: undefined };
   return { level: saved.level, audio: { source: saved.audioUrl, durationSec: saved.durationSec } };
 }
 

@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { FormAudio, FormChips, FormText, LEVEL_CHOICES } from '@/components/form';
 import { useSession } from '@/contexts/session';
 import type { DictationItem } from '@/domain/documents/practice';
+import type { Level } from '@/domain/fields';
 import { LIMITS } from '@/domain/limits';
 
 import { ClipEditor } from '../clips/ClipEditor';
@@ -16,8 +17,8 @@ import { useDictationForm } from './useDictationForm';
 export function DictationEditorScreen({ route }: ScreenProps<'DictationEditor'>): ReactElement {
   const { t } = useTranslation();
   const items = useOwnClips('dictationItems');
-  const { itemId } = route.params;
-  if (!itemId) return <Editor saved={null} />;
+  const { itemId, level } = route.params;
+  if (!itemId) return <Editor saved={null} level={level} />;
   return (
     <WithClip from={items} id={itemId} title={t('dictation.title')}>
       {(item) => <Editor saved={item} />}
@@ -25,10 +26,10 @@ export function DictationEditorScreen({ route }: ScreenProps<'DictationEditor'>)
   );
 }
 
-function Editor({ saved }: { saved: DictationItem | null }): ReactElement {
+function Editor({ saved, level }: { saved: DictationItem | null; level?: Level }): ReactElement {
   const { t } = useTranslation();
   const { database } = useSession();
-  const form = useDictationForm(saved);
+  const form = useDictationForm(saved, level);
   const { control } = form;
   return (
     <ClipEditor

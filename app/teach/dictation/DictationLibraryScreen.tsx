@@ -21,7 +21,7 @@ export function DictationLibraryScreen({
         t('dictationEditor.words', { count: splitWords(transcript).length })
       }
       onOpen={(itemId) => navigation.navigate('DictationReport', { itemId })}
-      onAdd={() => navigation.navigate('DictationEditor', {})}
+      onAdd={(level) => navigation.navigate('DictationEditor', { level })}
     />
   );
 }

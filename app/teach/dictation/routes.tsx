@@ -1,4 +1,5 @@
 import { Stack } from '@/app/navigation/stack';
+import type { Level } from '@/domain/fields';
 
 import { DictationEditorScreen } from './DictationEditorScreen';
 import { DictationLibraryScreen } from './DictationLibraryScreen';
@@ -7,7 +8,8 @@ import { LearnerAttemptsScreen } from './LearnerAttemptsScreen';
 
 export type DictationEditorRoutes = {
   DictationLibrary: undefined;
-  DictationEditor: { itemId?: string };
+  /** `level` is where a new clip starts out. */
+  DictationEditor: { itemId?: string; level?: Level };
   DictationReport: { itemId: string };
   DictationLearnerAttempts: { itemId: string; learnerId: string };
 };

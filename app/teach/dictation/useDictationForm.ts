@@ -5,6 +5,7 @@ import type { z } from 'zod/v3';
 import { audioChoiceSchema } from '@/components/form';
 import { dictationFormSchema } from '@/domain/dictation/dictationForm';
 import type { DictationItem } from '@/domain/documents/practice';
+import type { Level } from '@/domain/fields';
 import { LIMITS } from '@/domain/limits';
 import { useZodForm } from '@/hooks/useZodForm';
 
@@ -12,13 +13,13 @@ import { clipFieldsOf } from '../clips/useSaveClip';
 
 const schema = dictationFormSchema.extend({ audio: audioChoiceSchema });
 
-export type DictationFields = z.output<typeof schema>;
+type DictationFields = z.output<typeof schema>;
 export type DictationForm = UseFormReturn<z.input<typeof schema>, unknown, DictationFields>;
 
-export function useDictationForm(saved: DictationItem | null): DictationForm {
+export function useDictationForm(saved: DictationItem | null, level?: Level): DictationForm {
   const { t } = useTranslation();
   const values = {
-    ...clipFieldsOf(saved),
+    ...clipFieldsOf(saved, level),
     transcript: saved?.transcript ?? '',
     otherWordings: saved?.otherWordings.map((text) => ({ text })) ?? [],
   };

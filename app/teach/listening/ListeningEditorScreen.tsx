@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/app/navigation/stack';
 import { FormAudio, FormChips, FormText, LEVEL_CHOICES } from '@/components/form';
 import { useSession } from '@/contexts/session';
 import type { ListeningItem } from '@/domain/documents/practice';
+import type { Level } from '@/domain/fields';
 
 import { ClipEditor } from '../clips/ClipEditor';
 import { useOwnClips } from '../clips/useOwnClips';
@@ -15,8 +16,8 @@ import { useListeningForm } from './useListeningForm';
 export function ListeningEditorScreen({ route }: ScreenProps<'ListeningEditor'>): ReactElement {
   const { t } = useTranslation();
   const items = useOwnClips('listeningItems');
-  const { itemId } = route.params;
-  if (!itemId) return <Editor saved={null} />;
+  const { itemId, level } = route.params;
+  if (!itemId) return <Editor saved={null} level={level} />;
   return (
     <WithClip from={items} id={itemId} title={t('listening.title')}>
       {(item) => <Editor saved={item} />}
@@ -24,10 +25,10 @@ export function ListeningEditorScreen({ route }: ScreenProps<'ListeningEditor'>)
   );
 }
 
-function Editor({ saved }: { saved: ListeningItem | null }): ReactElement {
+function Editor({ saved, level }: { saved: ListeningItem | null; level?: Level }): ReactElement {
   const { t } = useTranslation();
   const { database } = useSession();
-  const form = useListeningForm(saved);
+  const form = useListeningForm(saved, level);
   const { control } = form;
   return (
     <ClipEditor

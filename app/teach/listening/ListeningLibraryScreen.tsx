@@ -18,7 +18,7 @@ export function ListeningLibraryScreen({
       titleOf={({ title }) => title}
       detailOf={({ questions }) => t('listening.editor.questions', { count: questions.length })}
       onOpen={(itemId) => navigation.navigate('ListeningEditor', { itemId })}
-      onAdd={() => navigation.navigate('ListeningEditor', {})}
+      onAdd={(level) => navigation.navigate('ListeningEditor', { level })}
     />
   );
 }

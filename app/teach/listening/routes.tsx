@@ -1,11 +1,13 @@
 import { Stack } from '@/app/navigation/stack';
+import type { Level } from '@/domain/fields';
 
 import { ListeningEditorScreen } from './ListeningEditorScreen';
 import { ListeningLibraryScreen } from './ListeningLibraryScreen';
 
 export type ListeningEditorRoutes = {
   ListeningLibrary: undefined;
-  ListeningEditor: { itemId?: string };
+  /** `level` is where a new clip starts out. */
+  ListeningEditor: { itemId?: string; level?: Level };
 };
 
 export const listeningEditorScreens = (

@@ -4,6 +4,7 @@ import type { z } from 'zod/v3';
 
 import { audioChoiceSchema } from '@/components/form';
 import type { ListeningItem } from '@/domain/documents/practice';
+import type { Level } from '@/domain/fields';
 import {
   fieldsOfQuestion,
   listeningFormSchema,
@@ -16,17 +17,17 @@ import { clipFieldsOf } from '../clips/useSaveClip';
 
 const schema = listeningFormSchema.extend({ audio: audioChoiceSchema });
 
-export type ListeningFields = z.output<typeof schema>;
+type ListeningFields = z.output<typeof schema>;
 export type ListeningForm = UseFormReturn<z.input<typeof schema>, unknown, ListeningFields>;
 
 export function blankQuestion(): QuestionFields {
   return fieldsOfQuestion({ id: newId(), prompt: '', options: [], answer: '' });
 }
 
-export function useListeningForm(saved: ListeningItem | null): ListeningForm {
+export function useListeningForm(saved: ListeningItem | null, level?: Level): ListeningForm {
   const { t } = useTranslation();
   const values = {
-    ...clipFieldsOf(saved),
+    ...clipFieldsOf(saved, level),
     title: saved?.title ?? '',
     questions: saved?.questions.map(fieldsOfQuestion) ?? [blankQuestion()],
   };
