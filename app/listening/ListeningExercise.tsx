@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, Scroll } from '@/components/ui';
+import { Button, Row, Screen, Scroll, Text } from '@/components/ui';
 import type { ListeningQuestion } from '@/domain/documents/practice';
 import { type Answers, answersSchema } from '@/domain/documents/study';
 import { answersStillValid, gradeListening } from '@/domain/listening/gradeListening';
@@ -44,13 +44,14 @@ export function ListeningExercise({ clip, onChecked }: Props): ReactElement {
     <Screen
       header={<ClipHeader title={t('listening.title')} clip={clip} />}
       footer={
-        <Button
-          label={
-            unanswered > 0 ? t('listening.unanswered', { count: unanswered }) : t('clips.check')
-          }
-          disabled={unanswered > 0}
-          onPress={check}
-        />
+        <Row>
+          {unanswered > 0 && (
+            <Text variant="strong" tone="muted" fill>
+              {t('listening.unanswered', { count: unanswered })}
+            </Text>
+          )}
+          <Button fill label={t('clips.check')} disabled={unanswered > 0} onPress={check} />
+        </Row>
       }
     >
       <PlayerCard player={player} source={item.audioUrl} title={item.title} />

@@ -31,7 +31,7 @@ export function Questions({ questions, answers, onAnswer }: Props): ReactElement
             <Text variant="label" tone="muted">
               {t('common.questionOf', { number: position + 1, total: questions.length })}
             </Text>
-            <Text role="heading" variant="subheading">
+            <Text role="heading" variant="subheading" accessibilityLanguage="en">
               {question.prompt}
             </Text>
           </Column>
