@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Header, Screen } from '@/components/ui';
 import { useClass } from '@/contexts/classes';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { showToast } from '@/hooks/useToast';
 
 import { ImportActions } from './ImportActions';
 import { ImportPreview } from './ImportPreview';
@@ -16,12 +14,8 @@ export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const [pasted, setPasted] = useState('');
   const hasPasted = pasted.trim() !== '';
-  const { preview, refusal, progress, checkPasted, checkFile, save, startOver } = useImport(() => {
-    showToast(t('sentenceImport.done'));
-    leave();
-  });
-  const stopQuestion = t('sentenceImport.stop', { returnObjects: true });
-  const leave = useLeaveGuard(hasPasted || save.busy, save.busy ? stopQuestion : undefined);
+  const { preview, refusal, progress, checkPasted, checkFile, save, startOver } =
+    useImport(hasPasted);
   const header = <Header title={t('sentenceImport.title')} subtitle={useClass().name} />;
 
   if (preview) {

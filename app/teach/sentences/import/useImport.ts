@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useClass } from '@/contexts/classes';
 import { useServices } from '@/contexts/services';
@@ -7,7 +8,9 @@ import { LIMITS } from '@/domain/limits';
 import type { ImportPlan } from '@/domain/sentences/import/planImport';
 import { readText } from '@/domain/sentences/import/readText';
 import type { ImportRefusal, Reading } from '@/domain/sentences/import/types';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { type Task, useTask } from '@/hooks/useTask';
+import { showToast } from '@/hooks/useToast';
 import { pickDocument } from '@/services/pickers';
 import { readSpreadsheet } from '@/services/spreadsheet';
 
@@ -18,7 +21,7 @@ const ANY_FILE = ['*/*'];
 
 type Preview = { reading: Reading; plan: ImportPlan };
 
-export type Import = {
+type Import = {
   preview: Preview | null;
   refusal: ImportRefusal | null;
   /** How far saving has come, or had come when it failed. */
@@ -29,13 +32,18 @@ export type Import = {
   startOver: () => void;
 };
 
-export function useImport(onImported: () => void): Import {
+export function useImport(hasPasted: boolean): Import {
+  const { t } = useTranslation();
   const { files } = useServices();
   const target = { session: useSession(), classId: useClass().id };
   const [preview, setPreview] = useState<Preview | null>(null);
   const [refusal, setRefusal] = useState<ImportRefusal | null>(null);
   const [progress, setProgress] = useState<Progress | null>(null);
   const saving = useRef<AbortController | null>(null);
+  const leave = useLeaveGuard(
+    hasPasted || progress !== null,
+    progress ? t('sentenceImport.stop', { returnObjects: true }) : undefined,
+  );
 
   // Left to run unseen, an import would add its rows a second time beside one that is started anew.
   useEffect(() => () => saving.current?.abort(), []);
@@ -59,6 +67,11 @@ export function useImport(onImported: () => void): Import {
     else await check(await readSpreadsheet(await files.readBytes(file.uri)));
   });
 
+  function finish(): void {
+    showToast(t('sentenceImport.done'));
+    leave();
+  }
+
   const save = useTask(
     async (reading: Reading) => {
       saving.current = new AbortController();
@@ -67,16 +80,13 @@ export function useImport(onImported: () => void): Import {
       if (!plan.ok) show(reading, plan);
       return plan.ok;
     },
-    { changes: ['sentences'], onDone: (imported) => imported && onImported() },
+    { changes: ['sentences'], onDone: (imported) => imported && finish() },
   );
 
-  return {
-    preview,
-    refusal,
-    progress,
-    checkPasted,
-    checkFile,
-    save,
-    startOver: () => setPreview(null),
-  };
+  function startOver(): void {
+    setPreview(null);
+    setProgress(null);
+  }
+
+  return { preview, refusal, progress, checkPasted, checkFile, save, startOver };
 }
