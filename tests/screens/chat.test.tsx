@@ -7,7 +7,10 @@ import { aMessage, messagesIn, threadOf } from '../functions/chat/messages';
 import { aLearner, aWaitingLearner, read } from '../support';
 import { fill, press, renderApp } from '../support/phone';
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
 
 async function openChat(name) {
   await press(/^Chat/, 'tab');
