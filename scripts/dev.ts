@@ -44,12 +44,11 @@ function metroAnswers(): Promise<boolean> {
   );
 }
 
-/** Expo works out this computer's address on the network, and gives it in the app's manifest. */
+/** Expo works out this computer's address on the network. A GET only asks, and opens nothing. */
 async function expoGoUrl(): Promise<string> {
-  const headers = { Accept: 'application/json', 'Expo-Platform': 'android' };
-  const response = await fetch(metroUrl, { headers });
-  const { extra } = await response.json();
-  return `exp://${extra.expoClient.hostUri}`;
+  const response = await fetch(`${metroUrl}/_expo/open?platform=android&runtime=expo`);
+  const { url } = await response.json();
+  return url;
 }
 
 async function announce(ports: BackendPorts): Promise<void> {
