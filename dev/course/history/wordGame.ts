@@ -2,7 +2,6 @@ import { type ActionOf, QUESTIONS_IN_ROUND } from '@/domain/actions';
 import { answerRewardId, type Reward } from '@/domain/coins/rewards';
 import type { GameAnswer, Sentence, WrongWord } from '@/domain/documents/wordGame';
 import type { Instant } from '@/domain/fields';
-import { recordId } from '@/domain/ids';
 import { gradeAnswer } from '@/domain/word-game/gradeAnswer';
 import { wrongWordAfterAnswer } from '@/domain/word-game/wrongWords';
 
@@ -54,21 +53,11 @@ export function gameHistory(
   const wrongWords = new Map<string, WrongWord>();
 
   for (const { sentence, answer } of playsOf(learner, sentences, now)) {
-    const { id, kind: _kind, roundId, slot, ...played } = answer;
+    const { kind: _kind, roundId, slot, ...played } = answer;
+    const id = answerRewardId(userId, roundId, slot);
     const { correct, coins } = gradeAnswer(sentence, answer);
-    gameAnswers.push({
-      ...played,
-      id: recordId(userId, id),
-      userId,
-      classId: sentence.classId,
-      correct,
-    });
-    rewards.push({
-      id: answerRewardId(userId, roundId, slot),
-      amount: coins,
-      reason: 'game',
-      at: answer.at,
-    });
+    gameAnswers.push({ ...played, id, userId, classId: sentence.classId, correct });
+    rewards.push({ id, amount: coins, reason: 'game', at: answer.at });
     const before = wrongWords.get(sentence.id) ?? null;
     const word = wrongWordAfterAnswer(before, answer, { userId, sentence });
     if (word) wrongWords.set(sentence.id, word);
