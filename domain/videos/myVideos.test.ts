@@ -40,6 +40,12 @@ test('an overdue assignment is listed under the current one', () => {
   expect([current, ...otherUnfinished].map(({ due }) => due)).toEqual(['dueToday', 'overdue']);
 });
 
+test('a lesson assigned again shows the next due day that can still be met', () => {
+  const assignments = [SUNDAY, MONDAY, '2026-03-20'].map((dueOn) => ({ lessonId: 'a', dueOn }));
+
+  expect(sections({ assignments }).lessons[0].assignment.dueOn).toBe(MONDAY);
+});
+
 test('an assignment is hidden until the day it is assigned', () => {
   const assignments = [{ lessonId: 'a', assignedOn: '2026-03-10' }];
 

@@ -75,7 +75,17 @@ function lastFinishedFirst(first: VideoRow, second: VideoRow): number {
   return (second.progress?.completedAt ?? 0) - (first.progress?.completedAt ?? 0);
 }
 
-/** The sections of My Videos. A lesson that was assigned twice shows the dates of the later one. */
+function canBeOnTime({ due }: VideoRow): boolean {
+  return due === 'upcoming' || due === 'dueToday';
+}
+
+/** A lesson that was assigned twice shows the next due day that can be met, or else the last. */
+function withNextAssignment(row: VideoRow, soonestFirst: AssignedRow[]): VideoRow {
+  const own = soonestFirst.filter(({ lesson }) => lesson.id === row.lesson.id);
+  return own.find(canBeOnTime) ?? own.at(-1) ?? row;
+}
+
+/** The sections of My Videos. */
 export function myVideos(course: Course, calendar: Calendar): MyVideos {
   const rows = new Map(lessonRows(course).map((row) => [row.lesson.id, row]));
   const assigned = course.assignments
@@ -85,7 +95,6 @@ export function myVideos(course: Course, calendar: Calendar): MyVideos {
       const row = rows.get(assignment.lessonId);
       return row ? [withAssignment(row, assignment, calendar)] : [];
     });
-  for (const row of assigned) rows.set(row.lesson.id, row);
 
   const agenda = currentAssignment(
     assigned.map((row) => ({ row, dueOn: row.assignment.dueOn, finished: row.watched })),
@@ -99,7 +108,7 @@ export function myVideos(course: Course, calendar: Calendar): MyVideos {
     otherUnfinished: agenda.otherUnfinished.map(({ row }) => row),
     friday: [...unfinishedFridays, ...finishedFridays.slice(0, FINISHED_FRIDAYS_SHOWN)],
     olderFriday: finishedFridays.slice(FINISHED_FRIDAYS_SHOWN),
-    lessons: [...rows.values()],
+    lessons: [...rows.values()].map((row) => withNextAssignment(row, assigned)),
   };
 }
 
