@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { propertyRuns } from '@/tests/fixtures/chance';
 
-import { firstSkippedPart, mergeRanges, MOST_RANGES_KEPT, playedSeconds } from './ranges';
+import { firstSkippedSecond, mergeRanges, MOST_RANGES_KEPT, playedSeconds } from './ranges';
 
 const range = (from, to) => ({ from, to });
 
@@ -61,10 +61,11 @@ test('merging one part at a time, backwards, gives what merging them all at once
 });
 
 test.each([
-  ['nothing was played', [], null],
-  ['the learner only stopped early', [range(0, 40)], null],
-  ['the opening was skipped', [range(10, 40)], range(0, 10)],
-  ['two parts were skipped', [range(0, 5), range(20, 30), range(95, 100)], range(5, 20)],
-])('the first skipped part is right when %s', (_name, ranges, skipped) => {
-  expect(firstSkippedPart(ranges)).toEqual(skipped);
+  ['nothing was played', [], 0, null],
+  ['the learner only stopped early', [range(0, 40)], 40, null],
+  ['the learner jumped to the end', [range(0, 40)], 100, 40],
+  ['the opening was skipped', [range(10, 40)], 40, 0],
+  ['two parts were skipped', [range(0, 5), range(20, 30), range(95, 100)], 100, 5],
+])('the first skipped second is right when %s', (_name, ranges, positionSec, skipped) => {
+  expect(firstSkippedSecond(ranges, positionSec)).toBe(skipped);
 });

@@ -52,9 +52,12 @@ export function playedSeconds(merged: PlayedRange[]): number {
   return roundToMillisecond(merged.reduce((total, range) => total + lengthOf(range), 0));
 }
 
-/** The first part that was jumped over. What lies after the last played part is not skipped. */
-export function firstSkippedPart([first, second]: PlayedRange[]): PlayedRange | null {
+/** Where the first part that was jumped over begins. What merely lies ahead is not skipped. */
+export function firstSkippedSecond(
+  [first, second]: PlayedRange[],
+  positionSec: number,
+): number | null {
   if (!first) return null;
-  if (first.from > 0) return { from: 0, to: first.from };
-  return second ? { from: first.to, to: second.from } : null;
+  if (first.from > 0) return 0;
+  return isSliver(first.to, second?.from ?? positionSec) ? null : first.to;
 }

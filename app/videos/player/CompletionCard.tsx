@@ -8,7 +8,7 @@ import { COINS_FOR_LESSON } from '@/domain/coins/rewards';
 import { formatDuration } from '@/domain/duration';
 import type { VideoRow } from '@/domain/videos/myVideos';
 import { playedPercent, secondsStillNeeded, WATCHED_PCT } from '@/domain/videos/progress';
-import { firstSkippedPart } from '@/domain/videos/ranges';
+import { firstSkippedSecond } from '@/domain/videos/ranges';
 import { useDates } from '@/hooks/useDates';
 
 import type { LessonPlayer } from './lessonPlayer';
@@ -26,8 +26,8 @@ export function CompletionCard({
   const { watched, lesson } = row;
   const percent = Math.max(row.percent, playedPercent(played, lesson.durationSec));
   const time = formatDuration(secondsStillNeeded(played, lesson.durationSec));
-  const skipped = watched ? null : firstSkippedPart(played);
-  const isAtSkippedPart = skipped !== null && Math.abs(positionSec - skipped.from) < 1;
+  const skippedSec = firstSkippedSecond(played, positionSec);
+  const offersSkipped = !watched && skippedSec !== null && Math.abs(positionSec - skippedSec) >= 1;
 
   function playFrom(seconds: number): void {
     player.seekTo(seconds);
@@ -52,12 +52,12 @@ export function CompletionCard({
         </Column>
         <CoinReward coins={COINS_FOR_LESSON} />
       </Row>
-      {skipped && !isAtSkippedPart && (
+      {offersSkipped && (
         <Button
           variant="secondary"
           icon="play-skip-back"
           label={t('videos.playSkipped')}
-          onPress={() => playFrom(skipped.from)}
+          onPress={() => playFrom(skippedSec)}
         />
       )}
     </Card>
