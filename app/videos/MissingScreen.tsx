@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Header, Loaded, Screen, Scroll } from '@/components/ui';
 import type { Loadable } from '@/hooks/loadable';
@@ -7,12 +9,15 @@ type Props = { title: string; from: Loadable<unknown>; gone: string };
 
 /** Stands in for a screen whose subject is still loading, failed to load, or is gone. */
 export function MissingScreen({ title, from, gone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = { label: t('videos.goBack'), onPress: () => navigation.goBack() };
   return (
     <Screen header={<Header title={title} />}>
       <Loaded from={from}>
         {() => (
           <Scroll onRefresh={from.refetch}>
-            <EmptyState illustration="video" title={gone} />
+            <EmptyState illustration="video" title={gone} action={goBack} />
           </Scroll>
         )}
       </Loaded>

@@ -34,6 +34,7 @@ const en = {
   unsave: 'Remove from saved',
   lesson: 'Lesson',
   gone: 'This lesson is no longer here',
+  goBack: 'Go back',
   player: {
     play: 'Play',
     pause: 'Pause',
@@ -83,6 +84,7 @@ const tr: typeof en = {
   unsave: 'Kaydedilenlerden çıkar',
   lesson: 'Ders',
   gone: 'Bu ders artık yok',
+  goBack: 'Geri dön',
   player: {
     play: 'Oynat',
     pause: 'Duraklat',

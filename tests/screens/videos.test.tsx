@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { recordId } from '@/domain/ids';
 import { PATIENCE_MS } from '@/services/connection';
 
-import { aLearner, aLesson, aVideoAssignment, daysFromToday, read } from '../support';
+import { aLearner, aLesson, aVideoAssignment, daysFromToday, read, save } from '../support';
 import { press, renderApp, video } from '../support/phone';
 
 async function openVideos() {
@@ -150,6 +150,30 @@ test('a retry after a failure keeps the position', async () => {
   await press("Couldn't load, retry");
 
   expect((await playingVideo()).currentTime).toBe(7);
+});
+
+test('a video that fails because the teacher replaced it gives way to the new one', async () => {
+  const { lesson } = await aLearnerWithLesson();
+  const player = await playTheLesson();
+  await save('lessons', { ...lesson, videoUrl: 'https://school.test/new.mp4' });
+
+  player.fail();
+
+  await waitFor(() => expect(video.players[0]?.uri).toBe('https://school.test/new.mp4'));
+});
+
+test('a reminder opens a lesson that the phone has not fetched yet', async () => {
+  const { learner } = await aLearnerWithLesson();
+  await openVideos();
+  const lesson = await aLesson(learner.schoolClass, { notes: 'Red and blue' });
+  const { id: videoAssignmentId } = await aVideoAssignment(lesson);
+  await learner.teacher.call('remindToWatch', { videoAssignmentId });
+  await press(/Chat/, 'tab');
+  await press(/Ayşe Arslan/);
+
+  await press(/The verb to be · /);
+
+  expect(await screen.findByText('Red and blue')).toBeOnTheScreen();
 });
 
 test('buffering on a dead signal ends in a retry', async () => {

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
@@ -22,7 +23,7 @@ export function useLessonPlayer(
   { tracked }: { tracked: boolean },
 ): LessonPlayer {
   const { reportError } = useServices();
-  const { media } = useSession();
+  const { media, queryClient } = useSession();
   const inView = useInView();
   const online = useOnline();
   const keeper = useOutboxKeeper(lesson);
@@ -30,6 +31,7 @@ export function useLessonPlayer(
     const log = new WatchLog(lesson.durationSec, tracked ? keeper : KEEP_NOTHING);
     return new LessonPlayer(lesson, log, media, reportError);
   });
+  const hasFailed = useStore(player.state, ({ phase }) => phase === 'failed');
 
   useEffect(() => {
     void player.load({ playing: true });
@@ -48,6 +50,11 @@ export function useLessonPlayer(
   useEffect(() => {
     if (online && player.state.getState().phase === 'failed') void player.load({ playing: false });
   }, [online, player]);
+
+  useEffect(() => {
+    // No retry can load a file that went when the teacher replaced the video or deleted the lesson.
+    if (hasFailed) void queryClient.invalidateQueries({ queryKey: ['lessons'] });
+  }, [hasFailed, queryClient]);
 
   return player;
 }
