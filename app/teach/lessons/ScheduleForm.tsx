@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormDay } from '@/components/form';
@@ -32,6 +32,7 @@ export function ScheduleForm({ lesson, assignment }: Props): ReactElement {
     t('lessonEditor.problems', { returnObjects: true }),
   );
   const { field: friday } = useController({ control, name: 'isFriday' });
+  const assignedOn = useWatch({ control, name: 'assignedOn' });
   const [hasChosenFriday, setHasChosenFriday] = useState(assignment !== undefined);
   const leave = useLeaveGuard(formState.isDirty);
 
@@ -101,6 +102,7 @@ export function ScheduleForm({ lesson, assignment }: Props): ReactElement {
           name="dueOn"
           label={t('lessonEditor.assignment.dueOn')}
           hint={t('lessonEditor.assignment.dueOnHint')}
+          earliest={assignedOn}
         />
         <SwitchRow
           label={t('lessonEditor.assignment.friday')}
