@@ -11,6 +11,7 @@ const en = {
   topic: 'Topic',
   thumbnail: 'Thumbnail (optional)',
   notesHint: 'Learners read these under the video, offline too.',
+  keepOpen: 'Keep Sayfa open until the upload ends.',
   delete: {
     title: 'Delete this lesson?',
     body: 'Its video and notes go, and its assignments are withdrawn. Learners keep their coins.',
@@ -70,6 +71,7 @@ const tr: typeof en = {
   topic: 'Konu',
   thumbnail: 'Kapak resmi (isteğe bağlı)',
   notesHint: 'Öğrenciler bunları videonun altında, çevrimdışıyken de okur.',
+  keepOpen: "Yükleme bitene kadar Sayfa'yı açık tut.",
   delete: {
     title: 'Bu ders silinsin mi?',
     body: 'Videosu ve notları silinir, ödevleri geri çekilir. Öğrencilerin jetonları kalır.',

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormChips, FormPicture, FormText, SaveButton } from '@/components/form';
-import { Header, Screen, Scroll } from '@/components/ui';
+import { Header, Screen, Scroll, Text } from '@/components/ui';
 import { useClass } from '@/contexts/classes';
 import { useSession } from '@/contexts/session';
 import { type Lesson, TOPICS } from '@/domain/documents/videos';
@@ -68,10 +68,17 @@ export function LessonForm({ lesson }: { lesson: Lesson | undefined }): ReactEle
         />
       }
       footer={
-        <SaveButton
-          task={{ ...save, busy: save.busy || candidate !== null }}
-          onPress={handleSubmit(save.run)}
-        />
+        <>
+          <SaveButton
+            task={{ ...save, busy: save.busy || candidate !== null }}
+            onPress={handleSubmit(save.run)}
+          />
+          {save.progress !== null && (
+            <Text variant="caption" tone="muted">
+              {t('lessonEditor.keepOpen')}
+            </Text>
+          )}
+        </>
       }
     >
       <Scroll>

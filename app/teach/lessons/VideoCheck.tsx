@@ -1,10 +1,10 @@
 import { useVideoPlayer, type VideoPlayerStatus, VideoView } from 'expo-video';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow } from '@/components/ui';
-import { OVERLAY } from '@/constants/theme';
+import { OVERLAY, RADIUS } from '@/constants/theme';
 import { PATIENCE_MS } from '@/services/connection';
 import type { MediaSource } from '@/services/media';
 
@@ -45,7 +45,12 @@ export function VideoCheck({ source, onLoaded, onFailed, onCancel }: Props): Rea
   return (
     <ListRow
       title={t('lessonEditor.video.checking')}
-      leading={<VideoView player={player} nativeControls={false} style={styles.picture} />}
+      leading={
+        <View aria-hidden style={styles.frame}>
+          <VideoView player={player} nativeControls={false} style={styles.picture} />
+          <ActivityIndicator color={OVERLAY.text} style={StyleSheet.absoluteFill} />
+        </View>
+      }
       trailing={
         <IconButton icon="close" variant="quiet" label={t('common.cancel')} onPress={onCancel} />
       }
@@ -54,5 +59,6 @@ export function VideoCheck({ source, onLoaded, onFailed, onCancel }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 64, height: 36, backgroundColor: OVERLAY.video },
+  frame: { borderRadius: RADIUS.sm, backgroundColor: OVERLAY.video, overflow: 'hidden' },
+  picture: { width: 44, height: 44 },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Field, Icon, ListRow, Notice, Row } from '@/components/ui';
+import { Button, Column, Field, Icon, ListRow, Notice, Row } from '@/components/ui';
 import { formatDuration } from '@/domain/duration';
 import { LIMITS, MEGABYTE } from '@/domain/limits';
 import { useOnline } from '@/hooks/useOnline';
@@ -49,38 +49,49 @@ export function VideoField({ control, savedVideo, candidate, onCandidate }: Prop
     onCandidate(null);
   }
 
-  const choose = useTask(pickVideo, { onDone: check });
+  const picking = useTask(pickVideo, { onDone: check });
+
+  function choose(): void {
+    setRefusal(undefined);
+    picking.run();
+  }
 
   return (
     <Field
       label={t('lessonEditor.video.label')}
       hint={t('lessonEditor.video.hint', { megabytes: LIMITS.uploadBytes.video / MEGABYTE })}
-      error={refusal ?? fieldState.error?.message}
+      error={candidate ? undefined : (refusal ?? fieldState.error?.message)}
     >
-      {candidate && (
-        <VideoCheck
-          source={candidate}
-          onLoaded={accept}
-          onFailed={refuse}
-          onCancel={() => check(null)}
-        />
-      )}
-      {chosen && !candidate && <ChosenVideo {...chosen} />}
-      {savedVideo && chosen?.source !== savedVideo && (
-        <Notice tone="reward" icon="information-circle" title={t('lessonEditor.video.replaced')} />
-      )}
-      <Row>
-        <Button
-          fill
-          variant="secondary"
-          icon="film-outline"
-          label={t('lessonEditor.video.choose')}
-          busy={choose.busy}
-          disabled={candidate !== null}
-          onPress={choose.run}
-        />
-        <LinkButton disabled={candidate !== null} onLink={check} />
-      </Row>
+      <Column gap="sm">
+        {candidate && (
+          <VideoCheck
+            source={candidate}
+            onLoaded={accept}
+            onFailed={refuse}
+            onCancel={() => check(null)}
+          />
+        )}
+        {chosen && !candidate && <ChosenVideo {...chosen} />}
+        {savedVideo && chosen?.source !== savedVideo && (
+          <Notice
+            tone="reward"
+            icon="information-circle"
+            title={t('lessonEditor.video.replaced')}
+          />
+        )}
+        <Row>
+          <Button
+            fill
+            variant="secondary"
+            icon="film-outline"
+            label={t('lessonEditor.video.choose')}
+            busy={picking.busy}
+            disabled={candidate !== null}
+            onPress={choose}
+          />
+          <LinkButton disabled={candidate !== null} onLink={check} />
+        </Row>
+      </Column>
     </Field>
   );
 }
