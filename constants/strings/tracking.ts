@@ -59,7 +59,7 @@ const tr: typeof en = {
   assignLesson: 'Ödev ver',
   stages: { open: 'Devam edenler', scheduled: 'Planlananlar', past: 'Öncekiler' },
   friday: 'Cuma',
-  completion: 'İzlenme: {{watched}} / {{total}}',
+  completion: '{{watched}} / {{total}} izlendi',
   haveWatched_one: '{{count}} kişi izledi',
   haveWatched_other: '{{count}} kişi izledi',
   notCounted_one: 'Sonra katılan {{count}} kişi hariç',

@@ -44,7 +44,7 @@ function Board({ assignment, lesson }: AssignedLesson): ReactElement {
   return (
     <Screen
       header={
-        <Header title={t('tracking.board')} subtitle={useClass().name}>
+        <Header title={lesson.title} subtitle={useClass().name}>
           <IconButton
             icon="create-outline"
             label={t('lessonEditor.assignment.edit')}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAssignmentDates } from '@/app/videos/useAssignmentDates';
 import { Card, Column, Row, Text } from '@/components/ui';
 import { type AssignedLesson, completionOf, type TrackingRow } from '@/domain/videos/tracking';
 
-import { useAssignmentDates } from '../../videos/useAssignmentDates';
 import { CompletionRing } from './CompletionRing';
 
 type Props = AssignedLesson & { rows: TrackingRow[] };
@@ -15,12 +15,12 @@ export function BoardSummary({ assignment, lesson, rows }: Props): ReactElement 
   const completion = completionOf(rows);
   const latecomers = rows.length - completion.total;
   return (
-    <Card gap="sm">
-      <Text variant="heading">{lesson.title}</Text>
+    <Card>
       <Row gap="lg">
         <CompletionRing size="medium" completion={completion} />
         <Column gap="none" fill>
-          <Text variant="strong">{t('tracking.haveWatched', { count: completion.watched })}</Text>
+          <Text variant="heading">{t('tracking.haveWatched', { count: completion.watched })}</Text>
+          <Text tone="muted">{lesson.title}</Text>
           <Text variant="caption" tone="muted">
             {datesOf(assignment)}
           </Text>
