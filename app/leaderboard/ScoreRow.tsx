@@ -14,7 +14,7 @@ export function ScoreRow({ score, rank }: { score: Score; rank: number | null })
   const { t } = useTranslation();
   const styles = useStyles();
   const isOwn = useSession().uid === score.id;
-  const onPodium = rank !== null && rank <= PODIUM_PLACES;
+  const onPodium = rank !== null && rank <= PODIUM_PLACES && score.coins > 0;
   const spoken = [
     rank ? t('leaderboard.spokenRank', { rank }) : t('leaderboard.noRank'),
     isOwn ? t('leaderboard.you') : score.displayName,
@@ -30,7 +30,7 @@ export function ScoreRow({ score, rank }: { score: Score; rank: number | null })
       </View>
       <Avatar name={score.displayName} />
       <Column gap="none" fill>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {score.displayName}
         </Text>
         {isOwn && (
@@ -56,7 +56,7 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: theme.surface,
   },
-  own: { borderColor: theme.accent, backgroundColor: tint(theme.accent) },
+  own: { borderWidth: 2, borderColor: theme.accent },
   rank: {
     minWidth: 32,
     minHeight: 32,
