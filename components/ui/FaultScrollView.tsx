@@ -1,11 +1,11 @@
 import {
   createContext,
   type ReactElement,
-  type RefCallback,
-  useCallback,
+  type RefObject,
   useContext,
   useEffect,
   useRef,
+  useState,
 } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
@@ -14,11 +14,19 @@ import { useRefusedForms } from '@/hooks/useRefusedForms';
 /** Enough to show the row that an error stands under. */
 const ROOM_ABOVE_FAULT = 88;
 
-const FaultRefContext = createContext<RefCallback<View> | null>(null);
+const FaultsContext = createContext<Set<View> | null>(null);
 
-/** The ref for a view that shows an error. */
-export function useFaultRef(): RefCallback<View> | null {
-  return useContext(FaultRefContext);
+/** The ref for a view that may show an error. */
+export function useFaultRef(showsError: boolean): RefObject<View | null> {
+  const faults = useContext(FaultsContext);
+  const ref = useRef<View>(null);
+  useEffect(() => {
+    const view = ref.current;
+    if (!showsError || !faults || !view) return;
+    faults.add(view);
+    return () => void faults.delete(view);
+  }, [showsError, faults]);
+  return ref;
 }
 
 function topWithin(content: View, view: View): Promise<number> {
@@ -33,22 +41,17 @@ export function FaultScrollView({
 }: ScrollViewProps): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const faults = useRef(new Set<View>());
-
-  const faultRef = useCallback((view: View) => {
-    faults.current.add(view);
-    return () => void faults.current.delete(view);
-  }, []);
+  const [faults] = useState(() => new Set<View>());
 
   useEffect(() => {
     async function showFirstFault(): Promise<void> {
       const within = content.current;
-      if (!within || faults.current.size === 0) return;
-      const tops = await Promise.all([...faults.current].map((view) => topWithin(within, view)));
+      if (!within || faults.size === 0) return;
+      const tops = await Promise.all([...faults].map((view) => topWithin(within, view)));
       scroll.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - ROOM_ABOVE_FAULT) });
     }
     return useRefusedForms.subscribe(showFirstFault);
-  }, []);
+  }, [faults]);
 
   return (
     <ScrollView
@@ -58,7 +61,7 @@ export function FaultScrollView({
       {...props}
     >
       <View ref={content} style={contentContainerStyle}>
-        <FaultRefContext value={faultRef}>{children}</FaultRefContext>
+        <FaultsContext value={faults}>{children}</FaultsContext>
       </View>
     </ScrollView>
   );

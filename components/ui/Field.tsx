@@ -12,10 +12,10 @@ type Props = { label: string; hint?: string; error?: string; children: ReactNode
 
 /** A control with its label above, and its error or hint below. */
 export function Field({ label, hint, error, children }: Props): ReactElement {
-  const faultRef = useFaultRef();
+  const faultRef = useFaultRef(Boolean(error));
   const locked = useSavingForm();
   return (
-    <View ref={error ? faultRef : null} style={[styles.field, locked && styles.locked]}>
+    <View ref={faultRef} style={[styles.field, locked && styles.locked]}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
@@ -31,7 +31,7 @@ export function Field({ label, hint, error, children }: Props): ReactElement {
 }
 
 export function FieldError({ text }: { text: string }): ReactElement {
-  const faultRef = useFaultRef();
+  const faultRef = useFaultRef(true);
   return (
     <View ref={faultRef} role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" tone="wrong" size={16} />

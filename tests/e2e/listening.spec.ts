@@ -46,12 +46,13 @@ test('a teacher makes a listening exercise from an audio file', async ({ openApp
   ]);
 });
 
-test('a refused form scrolls to its first wrong field', async ({ openApp }) => {
+test('a refused form scrolls to the first field that is still wrong', async ({ openApp }) => {
   const { teacher } = await aClass();
   const page = await openApp(teacher);
   await page.getByRole('tab', { name: 'Teach' }).click();
   await page.getByRole('button', { name: /^Listening/ }).click();
   await page.getByRole('button', { name: 'New clip' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
   await page.getByLabel('Title').fill('Shopping');
   await page.getByRole('button', { name: 'Add a question' }).click();
   const audioField = page.getByRole('button', { name: 'Choose file: Audio' });
