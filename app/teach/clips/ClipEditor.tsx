@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SaveButton } from '@/components/form';
-import { Header, Screen, Scroll } from '@/components/ui';
+import { Column, Header, Screen, Scroll } from '@/components/ui';
 import type { Clip, PracticeResult } from '@/domain/documents/practice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
@@ -45,7 +46,11 @@ export function ClipEditor<Input extends FieldValues, Fields extends ClipFields>
       }
       footer={<SaveButton task={save} onPress={form.handleSubmit(save.run)} />}
     >
-      <Scroll>{children}</Scroll>
+      <Scroll>
+        <Column style={save.busy && styles.locked}>{children}</Column>
+      </Scroll>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });
