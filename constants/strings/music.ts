@@ -18,6 +18,7 @@ const en = {
     audioHint: 'Up to {{megabytes}} MB. Use only music that you have the right to share.',
     name: 'Title',
     gone: 'This track was deleted',
+    backToList: 'Back to the list',
     deletion: {
       title: 'Delete this track?',
       body: 'It leaves every learner’s music list. This cannot be undone.',
@@ -45,6 +46,7 @@ const tr: typeof en = {
     audioHint: 'En fazla {{megabytes}} MB. Yalnızca paylaşma hakkın olan müzikleri kullan.',
     name: 'Parçanın adı',
     gone: 'Bu parça silinmiş',
+    backToList: 'Listeye dön',
     deletion: {
       title: 'Bu parça silinsin mi?',
       body: 'Bütün öğrencilerin müzik listesinden kalkar. Bu işlem geri alınamaz.',

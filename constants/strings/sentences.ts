@@ -28,6 +28,7 @@ const en = {
     previewCaption: 'As learners see it',
     previewHint: 'Tap an option to try it in the gap. Learners get them shuffled.',
     gone: 'This sentence was deleted',
+    backToList: 'Back to the list',
     full: 'A class can have at most {{limit}} sentences. Delete one first.',
     problems: {
       noGap: 'Mark the missing word with ___ (three underscores).',
@@ -83,6 +84,7 @@ const tr: typeof en = {
     previewCaption: 'Öğrencinin göreceği gibi',
     previewHint: 'Boşlukta denemek için bir seçeneğe dokun. Öğrenciler karışık sırayla görür.',
     gone: 'Bu cümle silinmiş',
+    backToList: 'Listeye dön',
     full: 'Bir sınıfta en fazla {{limit}} cümle olabilir. Önce birini sil.',
     problems: {
       noGap: 'Eksik kelimeyi ___ (üç alt çizgi) ile işaretle.',

@@ -7,7 +7,7 @@ import { EmptyState, Header, Loaded, Screen } from '@/components/ui';
 import { TrackEditor } from './TrackEditor';
 import { useOwnTracks } from './useOwnTracks';
 
-export function TrackEditorScreen({ route }: ScreenProps<'TrackEditor'>): ReactElement {
+export function TrackEditorScreen({ route, navigation }: ScreenProps<'TrackEditor'>): ReactElement {
   const { t } = useTranslation();
   const { trackId } = route.params;
   const tracks = useOwnTracks();
@@ -16,7 +16,13 @@ export function TrackEditorScreen({ route }: ScreenProps<'TrackEditor'>): ReactE
   return (
     <Screen header={<Header title={t('music.editor.editTitle')} />}>
       <Loaded from={tracks}>
-        {() => <EmptyState illustration="music" title={t('music.editor.gone')} />}
+        {() => (
+          <EmptyState
+            illustration="music"
+            title={t('music.editor.gone')}
+            action={{ label: t('music.editor.backToList'), onPress: () => navigation.goBack() }}
+          />
+        )}
       </Loaded>
     </Screen>
   );

@@ -8,7 +8,10 @@ import { LIMITS } from '@/domain/limits';
 
 import { SentenceEditor } from './SentenceEditor';
 
-export function SentenceEditorScreen({ route }: ScreenProps<'SentenceEditor'>): ReactElement {
+export function SentenceEditorScreen({
+  route,
+  navigation,
+}: ScreenProps<'SentenceEditor'>): ReactElement {
   const { t } = useTranslation();
   const { sentenceId, page } = route.params;
   const sentences = useClassSentences();
@@ -21,7 +24,13 @@ export function SentenceEditorScreen({ route }: ScreenProps<'SentenceEditor'>): 
   return (
     <Screen header={<Header title={t('sentences.editor.editTitle')} />}>
       <Loaded from={sentences}>
-        {() => <EmptyState illustration="book" title={t('sentences.editor.gone')} />}
+        {() => (
+          <EmptyState
+            illustration="book"
+            title={t('sentences.editor.gone')}
+            action={{ label: t('sentences.editor.backToList'), onPress: () => navigation.goBack() }}
+          />
+        )}
       </Loaded>
     </Screen>
   );
