@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Tile } from '@/components/ui';
+import { LargeTile } from '@/components/ui';
 import type { ClipProgress } from '@/domain/clips/progress';
 import type { PracticeResult } from '@/domain/documents/practice';
 import type { Loadable } from '@/hooks/loadable';
@@ -25,8 +25,7 @@ export function ClipTile({ kind, clips, onPress }: Props): ReactElement {
   }
 
   return (
-    <Tile
-      large
+    <LargeTile
       illustration={kind}
       title={t(`${kind}.title`)}
       caption={caption()}

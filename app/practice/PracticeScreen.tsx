@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CoinCounter } from '@/components/Coins';
-import { Header, Screen, Scroll, Tile, TileRow } from '@/components/ui';
+import { Header, LargeTile, Screen, Scroll, TileRow } from '@/components/ui';
 import { useUser } from '@/contexts/session';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 
@@ -41,8 +41,7 @@ function WordGameTile(): ReactElement {
   const { currentPage } = useUser();
   const { note, enter } = useGameEntrance();
   return (
-    <Tile
-      large
+    <LargeTile
       illustration="wordGame"
       title={t('practice.wordGame')}
       caption={note ?? t('practice.upToPage', { page: currentPage })}
@@ -63,8 +62,7 @@ function ReviewTile(): ReactElement {
   }
 
   return (
-    <Tile
-      large
+    <LargeTile
       illustration="review"
       title={t('practice.review')}
       caption={caption()}
