@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Column, Segments } from '@/components/ui';
 import { scrolling } from '@/components/ui/scrolling';
-import { SPACE, type Tone } from '@/constants/theme';
+import { SIZE, SPACE, type Tone } from '@/constants/theme';
 import { useServices } from '@/contexts/services';
 import { gradeQuestion, type Round, type RoundQuestion } from '@/domain/word-game/round';
 
@@ -57,10 +57,10 @@ export function Question({ game, round, question, speech }: Props): ReactElement
         <QuestionCard
           sentence={sentence}
           word={grade && sentence.answer}
-          place={grade ? null : { caption, page: sentence.page }}
+          place={grade && isShortScreen ? null : { caption, page: sentence.page }}
         />
         <Options question={question} onPick={pick} />
-        {!isShortScreen && <View style={styles.spareRoom} />}
+        {!isShortScreen && <View style={[styles.spareRoom, !grade && styles.roomForFeedback]} />}
       </ScrollView>
       <Column gap="sm" style={styles.footer}>
         {!grade && friend !== null && <FriendCard word={friend} />}
@@ -82,6 +82,8 @@ export function Question({ game, round, question, speech }: Props): ReactElement
 const styles = StyleSheet.create({
   question: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   // Left to take all the height of a tall phone, the picture would be cropped at its sides.
-  spareRoom: { flexGrow: 0.8 },
+  spareRoom: { flexGrow: 0.5 },
+  // Kept free from the start, so that the options stay under the thumb when the feedback appears.
+  roomForFeedback: { flexBasis: SIZE.tap + 2 * SPACE.md + SPACE.sm },
   footer: { paddingBottom: SPACE.sm },
 });
