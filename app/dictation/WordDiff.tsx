@@ -22,7 +22,11 @@ export const WordDiff = memo(function WordDiff({ words }: { words: MarkedWord[] 
         if (word.mark === 'missing') return <MissingWord key={index} text={word.text} />;
         if (word.mark === 'extra') return <ExtraWord key={index} text={word.text} />;
         return (
-          <Text key={index} aria-label={`${word.text}: ${right}`} style={styles.word}>
+          <Text
+            key={index}
+            aria-label={`${word.text}: ${right}`}
+            style={[styles.word, word.text.endsWith('-') && styles.joined]}
+          >
             {word.text}
           </Text>
         );
@@ -119,6 +123,8 @@ const useStyles = themedStyles((theme) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  // The halves of twenty-one are marked apart, and still read as one word.
+  joined: { marginRight: -SPACE.md },
   mistake: { maxWidth: '100%', alignItems: 'center' },
   wrong: { borderColor: theme.wrong, backgroundColor: tint(theme.wrong) },
   missing: { borderColor: theme.reward, borderStyle: 'dashed' },
