@@ -33,7 +33,7 @@ export function Screen({ header, children, footer }: Props): ReactElement {
         <View style={[styles.column, clearance]}>
           <OfflineBanner />
           {header}
-          <Column fill gap="sm">
+          <Column fill gap="sm" style={footer ? styles.aboveFooter : null}>
             {children}
           </Column>
           {footer ? <Footer>{footer}</Footer> : null}
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: SPACE.lg,
   },
-  footer: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  aboveFooter: { marginBottom: SPACE.sm },
+  footer: { paddingBottom: SPACE.md },
 });

@@ -35,7 +35,11 @@ export function Text({
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: 'center' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  centered: { textAlign: 'center' },
+  fill: { flex: 1, minWidth: 0 },
+});
 
 const useTones = themedStyles((theme) => ({
   text: { color: theme.text },
