@@ -55,6 +55,7 @@ export function useImport(hasPasted: boolean): Import {
   }
 
   async function check(reading: Reading): Promise<void> {
+    setRefusal(null);
     show(reading, await previewImport(reading, target));
   }
 
