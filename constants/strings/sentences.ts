@@ -29,7 +29,8 @@ const en = {
     previewHint: 'Tap an option to try it in the gap. Learners get them shuffled.',
     gone: 'This sentence was deleted',
     backToList: 'Back to the list',
-    full: 'A class can have at most {{limit}} sentences. Delete one first.',
+    full: 'No room for another sentence',
+    fullHint: 'A class can have at most {{limit}} sentences. Delete one first.',
     problems: {
       noGap: 'Mark the missing word with ___ (three underscores).',
       manyGaps: 'Leave only one gap.',
@@ -85,7 +86,8 @@ const tr: typeof en = {
     previewHint: 'Boşlukta denemek için bir seçeneğe dokun. Öğrenciler karışık sırayla görür.',
     gone: 'Bu cümle silinmiş',
     backToList: 'Listeye dön',
-    full: 'Bir sınıfta en fazla {{limit}} cümle olabilir. Önce birini sil.',
+    full: 'Yeni cümleye yer yok',
+    fullHint: 'Bir sınıfta en fazla {{limit}} cümle olabilir. Önce birini sil.',
     problems: {
       noGap: 'Eksik kelimeyi ___ (üç alt çizgi) ile işaretle.',
       manyGaps: 'Yalnızca bir boşluk bırak.',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/DeleteButton';
 import { SaveButton } from '@/components/form';
-import { Header, Notice, Screen, Scroll } from '@/components/ui';
+import { EmptyState, Header, Screen, Scroll } from '@/components/ui';
 import { useClass } from '@/contexts/classes';
 import { useSession } from '@/contexts/session';
 import type { Sentence } from '@/domain/documents/wordGame';
@@ -32,6 +32,8 @@ export function SentenceEditor({ sentence, page, classIsFull }: Props): ReactEle
     sentence ? formOf(sentence) : emptyForm(page),
     t('sentences.editor.problems', { returnObjects: true }),
   );
+  // The sentence that has just been saved may be the one that filled the class.
+  const noRoom = classIsFull && !formState.isSubmitSuccessful;
   const leave = useLeaveGuard(formState.isDirty);
 
   async function saveSentence(values: Checked, pathFor: PathFor): Promise<void> {
@@ -68,18 +70,21 @@ export function SentenceEditor({ sentence, page, classIsFull }: Props): ReactEle
           )}
         </Header>
       }
-      footer={!classIsFull && <SaveButton task={save} onPress={handleSubmit(save.run)} />}
+      footer={!noRoom && <SaveButton task={save} onPress={handleSubmit(save.run)} />}
     >
-      {classIsFull && (
-        <Notice
-          tone="wrong"
-          icon="alert-circle"
-          title={t('sentences.editor.full', { limit: LIMITS.sentencesInClass })}
-        />
-      )}
       <Scroll>
-        <SentenceFields control={control} />
-        <QuestionPreview control={control} />
+        {noRoom ? (
+          <EmptyState
+            illustration="book"
+            title={t('sentences.editor.full')}
+            hint={t('sentences.editor.fullHint', { limit: LIMITS.sentencesInClass })}
+          />
+        ) : (
+          <>
+            <SentenceFields control={control} />
+            <QuestionPreview control={control} />
+          </>
+        )}
       </Scroll>
     </Screen>
   );
