@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { MissingScreen } from '@/app/videos/MissingScreen';
+import { MissingLesson } from '@/app/videos/MissingLesson';
 import { Thumbnail } from '@/app/videos/Thumbnail';
 import { DeleteButton } from '@/components/DeleteButton';
 import {
@@ -32,8 +32,7 @@ export function LessonOverviewScreen({
   const videos = useClassVideos();
   const lesson = videos.data?.lessons.find(({ id }) => id === lessonId);
   const assigned = videos.data?.assigned.filter((entry) => entry.lesson.id === lessonId) ?? [];
-  if (!lesson)
-    return <MissingScreen title={t('videos.lesson')} from={videos} gone={t('videos.gone')} />;
+  if (!lesson) return <MissingLesson lessonId={lessonId} videos={videos} />;
 
   return (
     <Screen
