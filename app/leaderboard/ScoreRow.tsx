@@ -39,18 +39,20 @@ export function ScoreRow({ score, rank }: { score: Score; rank: number | null })
           </Text>
         )}
       </Column>
-      <Text variant="subheading" tone="reward">
-        {score.coins}
-      </Text>
-      <Illustration name="coin" size={20} />
+      <Row gap="xs">
+        <Text variant="strong" tone="reward">
+          {score.coins}
+        </Text>
+        <Illustration name="coin" size={20} />
+      </Row>
     </Row>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   row: {
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    padding: SPACE.sm,
+    paddingRight: SPACE.md,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: theme.line,
