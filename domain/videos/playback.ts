@@ -48,7 +48,12 @@ export function playbackAfterSave(last: Playback): Playback {
   return { ...last, unsaved: [] };
 }
 
+/** A lesson's length is rounded, so its file can end a little sooner. */
+export function isAtEnd(positionSec: number, durationSec: number): boolean {
+  return durationSec - positionSec <= 1;
+}
+
 /** A lesson that was left at its end starts again from the beginning. */
 export function resumePosition(positionSec: number, durationSec: number): number {
-  return durationSec - positionSec > 1 ? positionSec : 0;
+  return isAtEnd(positionSec, durationSec) ? 0 : positionSec;
 }

@@ -190,6 +190,17 @@ test('buffering on a dead signal ends in a retry', async () => {
   expect(await screen.findByText("Couldn't load, retry")).toBeOnTheScreen();
 });
 
+test('the empty buffer that iOS reports at the end is not waited for', async () => {
+  await aLearnerWithLesson();
+  const player = await playTheLesson();
+  player.currentTime = 98;
+  player.playFor(2);
+
+  act(() => player.emit('statusChange', { status: 'loading' }));
+
+  expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
+});
+
 test('offline, the player asks for a connection and still shows the notes', async () => {
   const { app, lesson } = await aLearnerWithLesson();
   await openVideos();

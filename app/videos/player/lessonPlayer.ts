@@ -2,7 +2,7 @@ import { createVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'exp
 import { createStore } from 'zustand';
 
 import type { Lesson, LessonProgress } from '@/domain/documents/videos';
-import { resumePosition, TICK_INTERVAL_SEC } from '@/domain/videos/playback';
+import { isAtEnd, resumePosition, TICK_INTERVAL_SEC } from '@/domain/videos/playback';
 import { PATIENCE_MS } from '@/services/connection';
 import type { Media } from '@/services/media';
 import type { ReportError } from '@/services/types';
@@ -68,8 +68,7 @@ export class LessonPlayer {
 
   play(): void {
     const { phase, speed } = this.state.getState();
-    const startSec = resumePosition(this.positionSec, this.lesson.durationSec);
-    if (startSec !== this.positionSec) this.moveTo(startSec);
+    if (this.hasEnded) this.moveTo(0);
     if (phase === 'failed') return void this.load({ playing: true });
 
     this.state.setState({ playing: true });
@@ -117,6 +116,10 @@ export class LessonPlayer {
     return this.log.timeline.getState().positionSec;
   }
 
+  private get hasEnded(): boolean {
+    return isAtEnd(this.positionSec, this.lesson.durationSec);
+  }
+
   private get loadedVideo(): VideoPlayer | null {
     const { video, phase } = this.state.getState();
     return phase === 'ready' || phase === 'buffering' ? video : null;
@@ -144,7 +147,8 @@ export class LessonPlayer {
     if (status === 'error') {
       this.fail();
     } else if (this.loadedVideo) {
-      this.enter(status === 'loading' ? 'buffering' : 'ready');
+      // iOS reports any empty buffer as loading, even when nothing is left to play.
+      this.enter(status === 'loading' && !this.hasEnded ? 'buffering' : 'ready');
     } else if (status === 'readyToPlay') {
       this.enter('ready');
       if (this.positionSec > 0) this.moveTo(this.positionSec);
@@ -175,6 +179,7 @@ export class LessonPlayer {
 
   private followEnd(): void {
     if (!this.loadedVideo) return;
+    this.enter('ready');
     this.state.setState({ playing: false });
     this.loadedVideo.pause();
     this.log.end();
