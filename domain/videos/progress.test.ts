@@ -94,6 +94,10 @@ test('a watched lesson stays watched when its video is replaced', () => {
   expect(progress.watched).toBe(true);
 });
 
+test('a shorter file behind the same link never shows more than 100%', () => {
+  expect(lessonPercent(after(watch(lesson, 0, 95)), { ...lesson, durationSec: 50 })).toBe(100);
+});
+
 test('a bookmark leaves what was played alone', () => {
   const started = after(watch(lesson, 0, 40));
 

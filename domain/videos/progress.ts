@@ -41,7 +41,8 @@ export function progressInCurrentVideo(progress: LessonProgress, lesson: Video):
 export function lessonPercent(progress: LessonProgress | null, lesson: Video): number {
   if (!progress) return 0;
   const { ranges, watched } = progressInCurrentVideo(progress, lesson);
-  return Math.max(playedPercent(ranges, lesson.durationSec), watched ? WATCHED_PCT : 0);
+  const percent = Math.min(playedPercent(ranges, lesson.durationSec), 100);
+  return watched ? Math.max(percent, WATCHED_PCT) : percent;
 }
 
 function newProgress({ learner, lesson }: Subject): LessonProgress {
