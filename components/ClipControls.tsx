@@ -23,13 +23,7 @@ type PlayButtonProps = {
   disabled?: boolean;
 };
 
-export function PlayButton({
-  player,
-  source,
-  title,
-  size,
-  disabled,
-}: PlayButtonProps): ReactElement {
+function PlayButton({ player, source, title, size, disabled }: PlayButtonProps): ReactElement {
   const { t } = useTranslation();
   const { state } = usePlayback(player, source);
   const action = t(state === 'playing' ? 'common.media.pause' : 'common.media.play', {

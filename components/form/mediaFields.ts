@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-export const localFileSchema = z.object({
+const localFileSchema = z.object({
   uri: z.string(),
   name: z.string(),
   mimeType: z.string(),

@@ -4,21 +4,14 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { LARGEST_TEXT_SCALE, RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
-export type InputProps = TextInputProps & {
+type Props = TextInputProps & {
   label: string;
   invalid?: boolean;
   ref?: Ref<TextInput>;
 };
 
 /** A bare text box, whose label is only spoken. */
-export function Input({
-  label,
-  invalid,
-  style,
-  onFocus,
-  onBlur,
-  ...props
-}: InputProps): ReactElement {
+export function Input({ label, invalid, style, onFocus, onBlur, ...props }: Props): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
