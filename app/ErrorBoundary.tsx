@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '@/components/ui';
 import type { ReportError } from '@/services/types';
 
-type Props = { reportError: ReportError; children: ReactNode };
+type Props = { reportError: ReportError; beforeRetry?: () => void; children: ReactNode };
 type State = { crashed: boolean };
 
 export class ErrorBoundary extends Component<Props, State> {
@@ -18,9 +18,14 @@ export class ErrorBoundary extends Component<Props, State> {
     this.props.reportError(error);
   }
 
+  retry(): void {
+    this.props.beforeRetry?.();
+    this.setState({ crashed: false });
+  }
+
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    return <Crashed onRetry={() => this.setState({ crashed: false })} />;
+    return <Crashed onRetry={() => this.retry()} />;
   }
 }
 

@@ -1,15 +1,18 @@
+import { onlineManager } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useServices } from '@/contexts/services';
 import { type SignedInUser, UserContext, useSession } from '@/contexts/session';
 import type { Loadable } from '@/hooks/loadable';
 import { useLive } from '@/hooks/useLive';
 import { showToast } from '@/hooks/useToast';
 import { refetchCutOff } from '@/services/queries';
-import { dropCacheOfClasses } from '@/services/staleCaches';
+import { dropCachedData, dropCacheOfClasses } from '@/services/staleCaches';
 
 import { ClassesProvider } from './ClassesProvider';
+import { ErrorBoundary } from './ErrorBoundary';
 import { Navigation } from './navigation/Navigation';
 import { AccountDeletionProvider, useAccountDeletion } from './profile/AccountDeletion';
 import { DeletionScreen } from './profile/DeletionScreen';
@@ -17,10 +20,22 @@ import { AccountLoading } from './sign-in/AccountLoading';
 import { WelcomeScreen } from './sign-in/WelcomeScreen';
 
 export function SignedIn(): ReactElement {
+  const { reportError } = useServices();
+  const { storage, queryClient } = useSession();
+
+  // Cached data that crashes a screen would do so again before newer data could replace it.
+  function startAfresh(): void {
+    if (!onlineManager.isOnline()) return;
+    void dropCachedData(storage);
+    queryClient.clear();
+  }
+
   return (
-    <AccountDeletionProvider>
-      <AccountScreens />
-    </AccountDeletionProvider>
+    <ErrorBoundary reportError={reportError} beforeRetry={startAfresh}>
+      <AccountDeletionProvider>
+        <AccountScreens />
+      </AccountDeletionProvider>
+    </ErrorBoundary>
   );
 }
 

@@ -1,4 +1,12 @@
-import { aClass, aLesson, aStudyAssignment, aVideoAssignment, daysFromToday } from '../support';
+import {
+  aClass,
+  aLearner,
+  aLesson,
+  aStudyAssignment,
+  aVideoAssignment,
+  daysFromToday,
+  save,
+} from '../support';
 import { expect, test } from '../support/browser';
 
 test("a teacher's Home lists only the work that is open, soonest first", async ({ openApp }) => {
@@ -12,4 +20,17 @@ test("a teacher's Home lists only the work that is open, soonest first", async (
   const page = await openApp(schoolClass.teacher);
 
   await expect(page.getByText(/^Unit /)).toHaveText(['Unit video', 'Unit quiz']);
+});
+
+test('a crash caused by a cached document ends once the document is mended', async ({
+  openApp,
+}) => {
+  const inClass = await aClass({ timeZone: 'Europe/Nowhere' });
+  const page = await openApp(await aLearner({ inClass, displayName: 'Elif' }));
+  await expect(page.getByText('Sayfa ran into a problem')).toBeVisible();
+
+  await save('classes', { ...inClass, timeZone: 'Europe/London' });
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Elif' })).toBeVisible();
 });
