@@ -62,7 +62,7 @@ export function parseDocument<Name extends CollectionName>(
  * Phones keep a copy of these and ask only for what changed. So every write to one sets
  * `updatedAt` to the server's timestamp, and a deletion is the marker `deleted: true`.
  */
-export const MIRRORED_COLLECTIONS = [
+const MIRRORED_COLLECTIONS = [
   'lessons',
   'videoAssignments',
   'lessonProgress',

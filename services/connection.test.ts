@@ -1,4 +1,4 @@
-import { unlessStalled } from './connection';
+import { whileServerAnswers } from './connection';
 import { NoConnectionError } from './errors';
 
 jest.mock('react-native', () => ({}));
@@ -18,11 +18,13 @@ async function outcomeAfter(seconds, download) {
 }
 
 test('a download on a stalled signal fails within 30 seconds', async () => {
-  expect(await outcomeAfter(30, unlessStalled(never(), never))).toBeInstanceOf(NoConnectionError);
+  expect(await outcomeAfter(30, whileServerAnswers(never(), never))).toBeInstanceOf(
+    NoConnectionError,
+  );
 });
 
 test('a download of ten minutes ends well while the server answers', async () => {
-  const download = unlessStalled(after(600, 'coursebook'), () => after(15));
+  const download = whileServerAnswers(after(600, 'coursebook'), () => after(15));
 
   expect(await outcomeAfter(600, download)).toBe('coursebook');
 });
@@ -30,13 +32,15 @@ test('a download of ten minutes ends well while the server answers', async () =>
 test('one lost ping does not end a download', async () => {
   const ping = jest.fn().mockRejectedValueOnce(new Error('lost'));
 
-  expect(await outcomeAfter(60, unlessStalled(after(60, 'coursebook'), ping))).toBe('coursebook');
+  expect(await outcomeAfter(60, whileServerAnswers(after(60, 'coursebook'), ping))).toBe(
+    'coursebook',
+  );
 });
 
 test('a quick download costs no ping', async () => {
   const ping = jest.fn();
 
-  await outcomeAfter(60, unlessStalled(after(5), ping));
+  await outcomeAfter(60, whileServerAnswers(after(5), ping));
 
   expect(ping).not.toHaveBeenCalled();
 });

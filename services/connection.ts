@@ -57,7 +57,7 @@ export function withPatience<Result>(
  * For a download that can rightly take minutes and reports no progress. It is given up only when
  * `ping`, a small request sent beside it, goes unanswered too. The download is not cancelled.
  */
-export function unlessStalled<Result>(
+export function whileServerAnswers<Result>(
   download: Promise<Result>,
   ping: () => Promise<unknown>,
 ): Promise<Result> {

@@ -26,7 +26,7 @@ import {
   parseDocument,
 } from '@/domain/collections';
 
-import { requireConnection, unlessStalled, withPatience } from './connection';
+import { requireConnection, whileServerAnswers, withPatience } from './connection';
 import type { ReportError } from './types';
 
 export type Watcher<Value> = { next: (value: Value) => void; error: (error: Error) => void };
@@ -58,7 +58,7 @@ export class Database {
     const wanted = this.query(path, constraints);
     // A count is a request of its own, so it does not queue behind the documents.
     const ping = (): Promise<unknown> => getCountFromServer(query(wanted, limit(1)));
-    return unlessStalled(getDocsFromServer(wanted), ping);
+    return whileServerAnswers(getDocsFromServer(wanted), ping);
   }
 
   async count(name: CollectionName, constraints: QueryConstraint[]): Promise<number> {

@@ -9,7 +9,7 @@ export const RECORD_COLLECTIONS = [
   'practiceResults',
   'submissions',
 ] as const satisfies CollectionName[];
-export type RecordName = (typeof RECORD_COLLECTIONS)[number];
+type RecordName = (typeof RECORD_COLLECTIONS)[number];
 
 export type Sender = { learner: Pick<User, 'id' | 'classId' | 'pastClassIds'>; timeZone: string };
 

@@ -5,7 +5,8 @@ import { privacyNotice } from '@/legal/privacyNotice';
 import { storeEntry } from '@/services/outboxStorage';
 import { openStorage } from '@/services/storage';
 
-import { aLearner, aSentence, freshId, type Learner, read } from '../support';
+import { rightAnswer } from '../fixtures/actions';
+import { aLearner, aSentence, type Learner, read } from '../support';
 import { fill, press, renderApp } from '../support/phone';
 
 async function openProfile() {
@@ -34,9 +35,7 @@ async function keysOnPhone(part: string) {
 }
 
 async function startOfflineWithUnsentAnswer(learner: Learner) {
-  const { id: sentenceId, answer: picked } = await aSentence(learner.schoolClass);
-  const round = { mode: 'game', roundId: freshId(), slot: 0, lifeline: 'none' };
-  const action = { kind: 'answer', id: freshId(), at: Date.now(), ...round, sentenceId, picked };
+  const action = rightAnswer(await aSentence(learner.schoolClass));
   const app = await renderApp({ as: learner });
   await openProfile();
   await app.goOffline();

@@ -1,6 +1,7 @@
 import { newSupportThread, newTeacherThread } from '@/domain/chat/newThreads';
 import { DEFAULT_TIME_ZONE, mondayOf } from '@/domain/classTime';
 import type { SchoolClass, User } from '@/domain/documents/people';
+import { newLearner } from '@/domain/people/newLearner';
 
 import { daysFromToday, freshId, save } from './backend';
 import { aNewUser, type Person } from './person';
@@ -10,26 +11,8 @@ export type Learner = Person & { classId: string; schoolClass: TestClass; teache
 
 async function aUser(fields: Partial<User>) {
   const person = await aNewUser(fields);
-  await save('users', {
-    id: person.id,
-    displayName: person.displayName,
-    email: person.email,
-    role: 'learner',
-    level: 'A1',
-    classId: null,
-    pastClassIds: [],
-    joinedOn: null,
-    dismissed: false,
-    currentPage: 1,
-    coins: 0,
-    language: 'en',
-    notify: { reminders: true, motivation: true, chat: true },
-    pushToken: null,
-    pushChannel: null,
-    lastActiveAt: null,
-    createdAt: Date.now(),
-    ...fields,
-  });
+  const user = newLearner({ ...person, level: 'A1', language: 'en', createdAt: Date.now() });
+  await save('users', { ...user, ...fields });
   return person;
 }
 

@@ -3,6 +3,7 @@ import { supportThreadId } from '@/domain/ids';
 import { refreshThread } from '@/functions/src/chat/refreshThread';
 import { finishDeletions } from '@/functions/src/jobs/deletions';
 import { deliverMotivation } from '@/functions/src/jobs/motivation';
+import { rightAnswer, wrongAnswer } from '@/tests/fixtures/actions';
 import {
   aClass,
   aDictationItem,
@@ -23,18 +24,6 @@ import {
 
 import { aMessage, threadOf } from '../chat/messages';
 import { aMotivationMessage } from '../jobs/aMotivationMessage';
-
-function answerTo(sentence, slot, picked) {
-  return {
-    kind: 'answer',
-    mode: 'game',
-    roundId: 'r1',
-    slot,
-    sentenceId: sentence.id,
-    picked,
-    lifeline: 'none',
-  };
-}
 
 function runDeletionJobLater(removeFiles = jest.fn()) {
   return finishDeletions(db, auth, Date.now() + 2 * HOUR_MS, removeFiles);
@@ -57,8 +46,8 @@ async function aLearnerWhoDidEverything() {
   const assignment = await aStudyAssignment(learner.schoolClass);
   const item = await aDictationItem(learner.teacher);
   await learner.sync([
-    answerTo(sentence, 0, sentence.answer),
-    answerTo(sentence, 1, sentence.distractors[0]),
+    rightAnswer(sentence),
+    wrongAnswer(sentence),
     { kind: 'bookmark', lessonId: lesson.id, saved: true },
     { kind: 'dictation', itemId: item.id, typed: item.transcript },
     { kind: 'draft', assignmentId: assignment.id, answers: {} },
@@ -160,7 +149,7 @@ test('a late sync brings nothing back', async () => {
   const sentence = await aSentence(learner.schoolClass);
   await learner.call('deleteAccount', {});
 
-  await expect(learner.sync([answerTo(sentence, 0, sentence.answer)])).rejects.toMatchObject({
+  await expect(learner.sync([rightAnswer(sentence)])).rejects.toMatchObject({
     refusal: 'noAccount',
   });
   expect(await read('leaderboard', learner.id)).toBeNull();
