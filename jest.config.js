@@ -68,7 +68,8 @@ const mainScreens =
 
 module.exports = {
   testTimeout: 90_000,
-  workerIdleMemoryLimit: '1GB',
+  // Keep it high: on a busy machine, Jest reports a worker restarted after its last file as hung.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     nodeProject('unit', ['<rootDir>/**/*.test.ts', '!**/tests/{rules,functions,screens}/**']),
     nodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),

@@ -11,11 +11,13 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     // Expo replaces these with its own, made for a phone; `setUp.ts` puts them back.
     this.global.nodeGlobals = { fetch, URL, URLSearchParams };
     this.global.XMLHttpRequest = this.window.XMLHttpRequest;
-    this.global.setTimeout = (...args) => {
-      const timer = setTimeout(...args);
-      this.timers.push(timer);
-      return timer;
-    };
+    this.global.setTimeout = (...args) => this.remember(setTimeout(...args));
+    this.global.setInterval = (...args) => this.remember(setInterval(...args));
+  }
+
+  remember(timer) {
+    this.timers.push(timer);
+    return timer;
   }
 
   /** Timers end with the app. React Query's would otherwise keep Jest waiting for minutes. */
