@@ -121,6 +121,20 @@ test('a retry does not upload the picture again', async () => {
   expect(upload).toHaveBeenCalledTimes(1);
 });
 
+test('discarding a failed message lets the next one go', async () => {
+  const server = aServer();
+  const upload = () => Promise.reject(new Error('refused'));
+  const outbox = await anOutbox(server, { media: { upload } });
+  void outbox.add('thread', '', photo);
+  void outbox.add('thread', 'Is it right?', null);
+  await settle();
+
+  await outbox.discard(outbox.state.getState().unsent[0].clientId);
+  await settle();
+
+  expect(server.bodies()).toEqual(['Is it right?']);
+});
+
 async function discardOffline(outbox, server) {
   server.has.mockRejectedValueOnce(new NoConnectionError());
   await outbox.discard(outbox.state.getState().unsent[0].clientId);

@@ -59,11 +59,11 @@ export class ChatOutbox {
   async discard(clientId: string): Promise<void> {
     const message = this.state.getState().unsent.find((found) => found.clientId === clientId);
     if (!message) return;
-    if (!message.imageUrl) return this.remove(message);
 
     this.unlist(message);
-    await storeUnsent(this.parts.storage, { ...message, discarded: true });
-    this.removeDiscarded().catch(this.parts.reportError);
+    if (message.imageUrl) await storeUnsent(this.parts.storage, { ...message, discarded: true });
+    else await this.remove(message);
+    void this.sendNow();
   }
 
   async clear(): Promise<void> {
