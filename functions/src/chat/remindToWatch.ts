@@ -8,6 +8,7 @@ import type { Day } from '@/domain/fields';
 
 import { callable, refuse } from '../callable';
 import { readAll, readOne, storedFields } from '../documents';
+import { attemptEach } from '../jobs/attemptEach';
 import { requireOwnClass } from '../people/access';
 import { learnersOf } from '../people/roster';
 import { postReminder } from './postReminder';
@@ -41,19 +42,17 @@ export const remindToWatch = callable('remindToWatch', async (call, { videoAssig
 
   const learners = await yetToWatch(db, assignment, today);
   if (learners.length === 0) return { reminded: 0 };
-  await Promise.all(
-    learners.map((learner) =>
-      postReminder(db, learner, {
-        messageId: `video_${assignment.id}_${today}`,
-        teacherId,
-        reminder: {
-          kind: 'video',
-          targetId: lesson.id,
-          title: lesson.title,
-          dueOn: assignment.dueOn,
-        },
-      }),
-    ),
+  await attemptEach(learners, (learner) =>
+    postReminder(db, learner, {
+      messageId: `video_${assignment.id}_${today}`,
+      teacherId,
+      reminder: {
+        kind: 'video',
+        targetId: lesson.id,
+        title: lesson.title,
+        dueOn: assignment.dueOn,
+      },
+    }),
   );
   // Noted last, so that a call which failed half-way can be made again.
   await assignmentRef.update(storedFields('videoAssignments', { remindedOn: today }));
