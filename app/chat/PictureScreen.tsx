@@ -1,8 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import type { ScreenProps } from '@/app/navigation/stack';
 import { Picture } from '@/components/Picture';
@@ -31,12 +36,13 @@ export function PictureScreen({ route }: ScreenProps<'ChatPicture'>): ReactEleme
 }
 
 function Zoomable({ children }: { children: ReactNode }): ReactElement {
+  const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const left = useSharedValue(0);
   const top = useSharedValue(0);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    scale.set(Math.min(LARGEST_ZOOM, Math.max(1, scale.get() * scaleChange)));
+    scale.set(clamp(scale.get() * scaleChange, 1, LARGEST_ZOOM));
   });
   const drag = Gesture.Pan()
     .averageTouches(true)
@@ -45,9 +51,9 @@ function Zoomable({ children }: { children: ReactNode }): ReactElement {
       top.set(top.get() + changeY);
     })
     .onFinalize(() => {
-      if (scale.get() > 1) return;
-      left.set(withTiming(0));
-      top.set(withTiming(0));
+      const overhang = (scale.get() - 1) / 2;
+      left.set(withTiming(clamp(left.get(), -overhang * width, overhang * width)));
+      top.set(withTiming(clamp(top.get(), -overhang * height, overhang * height)));
     });
   const moved = useAnimatedStyle(() => ({
     transform: [{ translateX: left.get() }, { translateY: top.get() }, { scale: scale.get() }],
