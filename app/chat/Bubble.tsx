@@ -2,24 +2,31 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Text } from '@/components/ui';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, tint } from '@/constants/theme';
+import type { Author } from '@/domain/chat/sides';
 import { themedStyles } from '@/hooks/useTheme';
 
 export const BUBBLE_PICTURE = { width: 220, height: 165 } as const;
 
-type Props = { own: boolean; body: string; footnote: string; picture?: ReactNode };
+type Props = { author: Author; body: string; footnote: string; picture?: ReactNode };
 
-export function Bubble({ own, body, footnote, picture }: Props): ReactElement {
+export function Bubble({ author, body, footnote, picture }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const own = author === 'you';
   return (
-    <Column gap="xs" style={[styles.bubble, own ? styles.own : styles.theirs]}>
+    <Column gap="xs" style={[styles.bubble, styles[author]]}>
+      {author === 'colleague' && (
+        <Text variant="label" tone="accent">
+          {t('chat.authors.colleague')}
+        </Text>
+      )}
       {picture}
       {body !== '' && (
         <Text
           selectable
           tone={own ? 'onAccent' : 'text'}
-          aria-label={own ? `${t('chat.you')}: ${body}` : undefined}
+          aria-label={own ? `${t('chat.authors.you')}: ${body}` : undefined}
         >
           {body}
         </Text>
@@ -41,13 +48,19 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
-  own: {
+  you: {
     alignSelf: 'flex-end',
     borderBottomRightRadius: SPACE.xs,
     borderColor: theme.accent,
     backgroundColor: theme.accent,
   },
-  theirs: {
+  colleague: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: SPACE.xs,
+    borderColor: theme.line,
+    backgroundColor: tint(theme.accent),
+  },
+  otherSide: {
     alignSelf: 'flex-start',
     borderBottomLeftRadius: SPACE.xs,
     borderColor: theme.line,

@@ -5,7 +5,8 @@ import { Column, Loaded, Text } from '@/components/ui';
 import { scrolling } from '@/components/ui/scrolling';
 import { SPACE } from '@/constants/theme';
 import { useUser } from '@/contexts/session';
-import type { Message } from '@/domain/documents/chat';
+import { authorFor } from '@/domain/chat/sides';
+import type { Message, Thread } from '@/domain/documents/chat';
 import { useDates } from '@/hooks/useDates';
 import type { UnsentMessage } from '@/services/chat/unsentMessages';
 
@@ -13,14 +14,19 @@ import { OlderButton } from './OlderButton';
 import { ReminderCard } from './ReminderCard';
 import { SentBubble } from './SentBubble';
 import { UnsentBubble } from './UnsentBubble';
+import { useDayName } from './useDayName';
 import type { Paged } from './usePages';
 
 // A new message moves the list only for someone who is already at its newest end.
 const HOLD_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
-type Props = { messages: Paged<Message>; unsent: UnsentMessage[] };
+type Props = {
+  thread: Thread | null | undefined;
+  messages: Paged<Message>;
+  unsent: UnsentMessage[];
+};
 
-export function MessageList({ messages, unsent }: Props): ReactElement {
+export function MessageList({ thread, messages, unsent }: Props): ReactElement {
   const { id: userId } = useUser();
   const list = useRef<FlatList>(null);
 
@@ -34,15 +40,20 @@ export function MessageList({ messages, unsent }: Props): ReactElement {
     if (justWrittenId) list.current?.scrollToOffset({ offset: 0 });
   }, [justWrittenId]);
 
-  function renderRow(message: Message | UnsentMessage, index: number): ReactElement {
+  function renderRow(message: Message | UnsentMessage, index: number): ReactElement | null {
     if (!('createdAt' in message)) return <UnsentBubble message={message} />;
+    if (!thread) return null;
     return (
       <>
         <DayLabel message={message} previous={sent[index - unsent.length + 1]} />
         {message.reminder ? (
           <ReminderCard reminder={message.reminder} />
         ) : (
-          <SentBubble message={message} showsReceipt={message === latestOwn} />
+          <SentBubble
+            message={message}
+            author={authorFor(userId, message, thread)}
+            showsReceipt={message === latestOwn}
+          />
         )}
       </>
     );
@@ -78,12 +89,13 @@ export function MessageList({ messages, unsent }: Props): ReactElement {
 type DayLabelProps = { message: Message; previous: Message | undefined };
 
 function DayLabel({ message, previous }: DayLabelProps): ReactElement | null {
-  const { today, dayOf, relative, withWeekday } = useDates();
+  const { dayOf, withWeekday } = useDates();
   const day = dayOf(message.createdAt);
+  const name = useDayName(day);
   if (previous && dayOf(previous.createdAt) === day) return null;
   return (
     <Text variant="label" tone="muted" centered style={styles.row}>
-      {day === today ? relative(day) : withWeekday(day)}
+      {name ?? withWeekday(day)}
     </Text>
   );
 }

@@ -28,7 +28,7 @@ export function NewChatScreen(): ReactElement {
   return (
     <Screen
       header={
-        <Header title={t('chat.newChat')}>
+        <Header title={t('chat.writeTo')}>
           <ClassSwitcher />
         </Header>
       }

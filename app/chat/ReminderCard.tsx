@@ -12,7 +12,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement
   const navigation = useNavigation();
   const { role, classId } = useUser();
   const { kind, targetId, title, dueOn } = reminder;
-  const due = t('chat.reminder.due', { day: useDates().withWeekday(dueOn) });
+  const due = t('assignments.due', { day: useDates().withWeekday(dueOn) });
   const opens = role === 'learner' && classId !== null;
 
   function open(): void {
@@ -25,7 +25,7 @@ export function ReminderCard({ reminder }: { reminder: Reminder }): ReactElement
       tone="reward"
       icon="alarm-outline"
       title={t(`chat.reminder.${kind}`)}
-      body={`${title} · ${due}`}
+      body={`${title}\n${due}`}
       trailing={opens && <Icon name="chevron-forward" tone="reward" />}
     />
   );

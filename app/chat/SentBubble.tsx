@@ -3,22 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Picture } from '@/components/Picture';
-import { useUser } from '@/contexts/session';
+import type { Author } from '@/domain/chat/sides';
 import type { Message } from '@/domain/documents/chat';
 import { useDates } from '@/hooks/useDates';
 
 import { Bubble, BUBBLE_PICTURE } from './Bubble';
 import { PictureRetry } from './PictureRetry';
 
-type Props = { message: Message; showsReceipt: boolean };
+type Props = { message: Message; author: Author; showsReceipt: boolean };
 
-export function SentBubble({ message, showsReceipt }: Props): ReactElement {
+export function SentBubble({ message, author, showsReceipt }: Props): ReactElement {
   const { t } = useTranslation();
   const time = useDates().time(message.createdAt);
   const receipt = t(message.readAt === null ? 'chat.sent' : 'chat.read');
   return (
     <Bubble
-      own={message.senderId === useUser().id}
+      author={author}
       body={message.body}
       picture={message.imageUrl && <SentPicture path={message.imageUrl} />}
       footnote={showsReceipt ? `${time} · ${receipt}` : time}

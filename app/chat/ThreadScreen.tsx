@@ -52,12 +52,14 @@ type MessagesProps = { threadId: string; thread: Thread | null | undefined };
 function Messages({ threadId, thread }: MessagesProps): ReactElement {
   const { t } = useTranslation();
   const { id } = useUser();
-  const messages = useMessages(threadId);
+  const pages = useMessages(threadId);
+  // Only the thread says which side a message is from.
+  const messages = thread ? pages : { ...pages, data: undefined };
   const unsent = useUnsentMessages(threadId);
   useMarkRead(messages.data && thread);
 
-  if (unsent.length > 0 || (thread !== null && messages.data?.length))
-    return <MessageList messages={messages} unsent={unsent} />;
+  if (unsent.length > 0 || messages.data?.length)
+    return <MessageList thread={thread} messages={messages} unsent={unsent} />;
   if (thread === null)
     return <EmptyState illustration="chat" title={t('chat.gone')} hint={t('chat.goneHint')} />;
   return (

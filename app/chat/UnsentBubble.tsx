@@ -15,7 +15,7 @@ export function UnsentBubble({ message }: { message: UnsentMessage }): ReactElem
   return (
     <Column gap="none">
       <Bubble
-        own
+        author="you"
         body={message.body}
         picture={
           picture && <Picture source={picture} label={t('chat.picture')} style={BUBBLE_PICTURE} />

@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 
 import { useSession } from '@/contexts/session';
 import { askToConfirm } from '@/hooks/useConfirmation';
-import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
 import type { UnsentMessage } from '@/services/chat/unsentMessages';
 import { requireConnection } from '@/services/connection';
 import type { LocalFile } from '@/services/types';
+
+import { useIsSending } from './useMessages';
 
 type Delivery = {
   picture: LocalFile | null;
@@ -22,7 +23,7 @@ type Delivery = {
 export function useDelivery(message: UnsentMessage): Delivery {
   const { t } = useTranslation();
   const { chatOutbox } = useSession();
-  const online = useOnline();
+  const sending = useIsSending(message.threadId);
   const progress = useStore(chatOutbox.state, ({ byThread }) => byThread[message.threadId]);
   const { data: picture = null } = useQuery({
     queryKey: ['unsentPicture', message.clientId],
@@ -44,7 +45,7 @@ export function useDelivery(message: UnsentMessage): Delivery {
 
   return {
     picture,
-    sending: online && progress?.sending === true,
+    sending,
     canDiscard: progress?.writingId !== message.clientId,
     retry: retry.run,
     discard: discard.run,

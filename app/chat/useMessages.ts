@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useSession, useUser } from '@/contexts/session';
 import type { Message } from '@/domain/documents/chat';
+import { useOnline } from '@/hooks/useOnline';
 import { messagesPath } from '@/services/chat/messageServer';
 import type { UnsentMessage } from '@/services/chat/unsentMessages';
 
@@ -23,4 +24,10 @@ export function useUnsentMessages(threadId: string): UnsentMessage[] {
     useSession().chatOutbox.state,
     useShallow(({ unsent }) => unsent.filter((message) => message.threadId === threadId).reverse()),
   );
+}
+
+export function useIsSending(threadId: string): boolean {
+  const { state } = useSession().chatOutbox;
+  const sending = useStore(state, ({ byThread }) => byThread[threadId]?.sending ?? false);
+  return useOnline() && sending;
 }

@@ -6,7 +6,7 @@ export type Ranked = { id: string; rank: unknown };
 /** An unbroken run from the top of a list, newest first. */
 export type Pages<Item> = { items: Item[]; hasOlder: boolean };
 
-function without<Item extends Ranked>(items: Item[], others: Item[]): Item[] {
+export function without<Item extends { id: string }>(items: Item[], others: Item[]): Item[] {
   const otherIds = new Set(others.map(({ id }) => id));
   return items.filter(({ id }) => !otherIds.has(id));
 }

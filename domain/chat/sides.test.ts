@@ -1,5 +1,5 @@
 import { newSupportThread, newTeacherThread } from './newThreads';
-import { sideOf } from './sides';
+import { authorFor, sideOf } from './sides';
 
 const learner = { id: 'elif', role: 'learner' };
 const teacher = { id: 'ayse', role: 'teacher' };
@@ -19,4 +19,14 @@ test.each([
   ['a teacher', null, teacher],
 ])('in a support thread, the side of %s is %s', (_, side, user) => {
   expect(sideOf(user, newSupportThread(learner))).toBe(side);
+});
+
+test.each([
+  ['selin', 'selin', 'you'],
+  ['selin', 'deniz', 'colleague'],
+  ['selin', 'elif', 'otherSide'],
+  ['selin', null, 'otherSide'],
+  ['elif', 'selin', 'otherSide'],
+])("to %s, a message from %s in elif's thread is by: %s", (userId, senderId, author) => {
+  expect(authorFor(userId, { senderId }, newSupportThread(learner))).toBe(author);
 });

@@ -18,6 +18,19 @@ export function addresseeOf(
   return message.senderId === thread.learnerId ? 'staff' : 'learner';
 }
 
+/** Support agents share their threads, so one can read what a colleague wrote. */
+export type Author = 'you' | 'colleague' | 'otherSide';
+
+export function authorFor(
+  userId: string,
+  { senderId }: Pick<Message, 'senderId'>,
+  { learnerId }: Pick<Thread, 'learnerId'>,
+): Author {
+  if (senderId === userId) return 'you';
+  const fromStaff = senderId !== null && senderId !== learnerId;
+  return fromStaff && userId !== learnerId ? 'colleague' : 'otherSide';
+}
+
 export function unreadFor(userId: string, thread: Thread): number {
   return userId === thread.learnerId ? thread.learnerUnread : thread.staffUnread;
 }

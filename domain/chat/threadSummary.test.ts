@@ -1,3 +1,4 @@
+import { threadSchema } from '../documents/chat';
 import { previewOf, threadSummary } from './threadSummary';
 
 const thread = { learnerId: 'elif' };
@@ -16,6 +17,18 @@ test('a system message is unread for the learner only', () => {
     learnerUnread: 1,
     staffUnread: 0,
   });
+});
+
+test('a summary names who wrote last', () => {
+  const { lastMessage } = threadSummary(thread, { senderId: 'ayse', body: 'Hello' }, []);
+
+  expect(lastMessage.senderId).toBe('ayse');
+});
+
+test('a summary that was stored without its sender opens whole', () => {
+  const stored = { kind: 'text', preview: 'Hello' };
+
+  expect(threadSchema.shape.lastMessage.parse(stored)).toEqual({ ...stored, senderId: null });
 });
 
 test('a preview is one line', () => {

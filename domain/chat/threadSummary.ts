@@ -3,7 +3,7 @@ import { addresseeOf } from './sides';
 
 const PREVIEW_CHARACTERS = 120;
 
-type Preview = NonNullable<Thread['lastMessage']>;
+type Preview = Omit<NonNullable<Thread['lastMessage']>, 'senderId'>;
 type Summary = Pick<Thread, 'lastMessage' | 'lastMessageAt' | 'learnerUnread' | 'staffUnread'>;
 
 export function previewOf({
@@ -25,7 +25,7 @@ export function threadSummary(
 ): Summary {
   const staffUnread = unread.filter((message) => addresseeOf(message, thread) === 'staff').length;
   return {
-    lastMessage: latest ? previewOf(latest) : null,
+    lastMessage: latest ? { ...previewOf(latest), senderId: latest.senderId } : null,
     lastMessageAt: latest?.createdAt ?? null,
     learnerUnread: unread.length - staffUnread,
     staffUnread,

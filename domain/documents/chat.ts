@@ -43,7 +43,11 @@ export const threadSchema = z.object({
   learnerUnread: field.count,
   staffUnread: field.count,
   lastMessage: z
-    .object({ kind: z.enum(['text', 'image', 'reminder']), preview: z.string() })
+    .object({
+      kind: z.enum(['text', 'image', 'reminder']),
+      preview: z.string(),
+      senderId: field.id.nullable().default(null),
+    })
     .nullable(),
   lastMessageAt: field.instant.nullable(),
 });

@@ -1,8 +1,7 @@
 import { limit, type QueryConstraint, where } from 'firebase/firestore';
 
+import { MOST_UNREAD_THREADS } from '@/domain/chat/staffThreads';
 import type { User } from '@/domain/documents/people';
-
-const MOST_UNREAD_THREADS = 25;
 
 type Viewer = Pick<User, 'id' | 'role'>;
 

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { useClasses } from '@/contexts/classes';
+import { daysBetween } from '@/domain/classTime';
+import type { Day } from '@/domain/fields';
+
+/** Today or Yesterday, to stand alone. An earlier day has no name. */
+export function useDayName(day: Day): string | undefined {
+  const { t } = useTranslation();
+  const daysAgo = daysBetween(day, useClasses().today);
+  return [t('chat.today'), t('chat.yesterday')][daysAgo];
+}
