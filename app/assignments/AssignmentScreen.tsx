@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { EmptyState, Header, Screen, Scroll } from '@/components/ui';
+import { EmptyState, Header, Screen, Scroll, SectionTitle } from '@/components/ui';
+import { useClass } from '@/contexts/classes';
+import { useUser } from '@/contexts/session';
+import { teacherThreadId } from '@/domain/ids';
 import { countAnswered } from '@/domain/study/draft';
 import type { Work } from '@/domain/study/work';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
@@ -28,14 +32,21 @@ export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactEle
 
 function ClosedAssignment({ work }: { work: Work }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const threadId = teacherThreadId(useUser().id, useClass().teacherId);
   const hasDraft = countAnswered(work.answers) > 0;
   return (
-    <Screen header={<Header title={work.assignment.title} />}>
+    <Screen header={<Header title={t('assignments.one')} />}>
       <Scroll onRefresh={useRefreshScreen()}>
+        <SectionTitle title={work.assignment.title} />
         <EmptyState
           icon="lock-closed-outline"
           title={t('assignments.closed')}
           hint={t(hasDraft ? 'assignments.closedWithDraftHint' : 'assignments.closedHint')}
+          action={{
+            label: t('assignments.askTeacher'),
+            onPress: () => navigation.navigate('Thread', { threadId }, { pop: true }),
+          }}
         />
       </Scroll>
     </Screen>

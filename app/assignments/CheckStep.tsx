@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Header, Notice, Screen, Scroll } from '@/components/ui';
+import { Button, Header, Notice, Screen, Scroll, SectionTitle } from '@/components/ui';
 import { useSession } from '@/contexts/session';
 import { useTask } from '@/hooks/useTask';
 import { catchUp } from '@/services/queries';
@@ -18,9 +18,7 @@ export function CheckStep({ assignment, submission }: MarkedWork): ReactElement 
 
   return (
     <Screen
-      header={
-        <Header title={t('assignments.check.title')} subtitle={assignment.title} leave="close" />
-      }
+      header={<Header title={t('assignments.check.title')} leave="close" />}
       footer={
         <Button label={t('assignments.check.confirm')} busy={confirm.busy} onPress={confirm.run} />
       }
@@ -31,6 +29,7 @@ export function CheckStep({ assignment, submission }: MarkedWork): ReactElement 
           title={t('assignments.check.locked')}
           body={t('assignments.check.lockedHint')}
         />
+        <SectionTitle title={assignment.title} />
         <MarkedAnswers
           assignment={assignment}
           submission={submission}

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AnswerOption } from '@/components/AnswerOption';
 import { NO_SPELLING_HELP } from '@/components/noSpellingHelp';
 import { Card, Column, Field, Input, Text } from '@/components/ui';
+import { SIZE } from '@/constants/theme';
 import type { Prompt } from '@/domain/documents/study';
 import { LIMITS } from '@/domain/limits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+// A longer question in the large type would push its options off a small screen.
+const LONGEST_IN_LARGE_TYPE = 80;
 
 type AnswerProps = {
   prompt: Prompt;
@@ -16,9 +21,10 @@ type AnswerProps = {
 };
 
 export function QuestionCard({
+  title,
   position,
   ...answering
-}: AnswerProps & { position: string }): ReactElement {
+}: AnswerProps & { title: string; position: string }): ReactElement {
   const { prompt, kind } = answering.prompt;
 
   useAnnouncement(`${position}. ${prompt}`);
@@ -27,9 +33,11 @@ export function QuestionCard({
     <>
       <Card gap="sm">
         <Text variant="caption" tone="muted">
-          {position}
+          {title}
         </Text>
-        <Text variant="title">{prompt}</Text>
+        <Text variant={prompt.length > LONGEST_IN_LARGE_TYPE ? 'subheading' : 'title'}>
+          {prompt}
+        </Text>
       </Card>
       {kind === 'choice' ? <Options {...answering} /> : <TypedAnswer {...answering} />}
     </>
@@ -56,16 +64,25 @@ function Options({ prompt, answer, disabled, onAnswer }: AnswerProps): ReactElem
 function TypedAnswer({ answer, disabled, onAnswer }: AnswerProps): ReactElement {
   const { t } = useTranslation();
   const label = t('assignments.yourAnswer');
+  const limit = LIMITS.sentenceCharacters;
+  const hint =
+    answer.length < limit ? t('assignments.typedHint') : t('errors.field.tooLong', { limit });
   return (
-    <Field label={label} hint={t('assignments.typedHint')}>
+    <Field label={label} hint={hint}>
       <Input
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
         label={label}
         value={answer}
         onChangeText={onAnswer}
         readOnly={disabled}
-        maxLength={LIMITS.sentenceCharacters}
+        maxLength={limit}
+        style={styles.typed}
         {...NO_SPELLING_HELP}
       />
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ typed: { minHeight: SIZE.button } });

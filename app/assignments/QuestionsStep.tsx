@@ -28,6 +28,7 @@ export function QuestionsStep({ work }: { work: Work }): ReactElement {
   const index = Math.min(reached, last);
   const prompt = prompts[index];
   const answered = countAnswered(answers);
+  const position = t('common.questionOf', { number: index + 1, total: prompts.length });
 
   function moveTo(next: number): void {
     sendDraft();
@@ -43,6 +44,7 @@ export function QuestionsStep({ work }: { work: Work }): ReactElement {
       title: t(`assignments.${question}.title`, { count: blanks }),
       body: t(`assignments.${question}.body`),
       action: t(`assignments.${question}.action`),
+      destructive: blanks > 0,
     });
     if (confirmed) lock.run();
     else if (blanks > 0) moveTo(firstBlank);
@@ -57,7 +59,7 @@ export function QuestionsStep({ work }: { work: Work }): ReactElement {
     <Screen
       header={
         <Header
-          title={title}
+          title={position}
           subtitle={t('assignments.due', { day: dates.withWeekday(dueOn) })}
           leave="close"
         />
@@ -87,7 +89,8 @@ export function QuestionsStep({ work }: { work: Work }): ReactElement {
         {prompt && (
           <QuestionCard
             prompt={prompt}
-            position={t('common.questionOf', { number: index + 1, total: prompts.length })}
+            title={title}
+            position={position}
             answer={answers[prompt.id] ?? ''}
             disabled={lock.busy}
             onAnswer={(answer) => setAnswer(prompt.id, answer)}

@@ -12,6 +12,7 @@ import {
   Row,
   Screen,
   Scroll,
+  SectionTitle,
   Text,
 } from '@/components/ui';
 import { coinsForAssignment } from '@/domain/coins/rewards';
@@ -29,9 +30,7 @@ export function ResultStep({ assignment, submission }: MarkedWork): ReactElement
   const player = useClipPlayer();
   return (
     <Screen
-      header={
-        <Header title={t('assignments.result.title')} subtitle={assignment.title} leave="close" />
-      }
+      header={<Header title={t('assignments.result.title')} leave="close" />}
       footer={
         <Button
           label={t('assignments.result.home')}
@@ -41,6 +40,7 @@ export function ResultStep({ assignment, submission }: MarkedWork): ReactElement
     >
       <Scroll>
         <Score submission={submission} />
+        <SectionTitle title={assignment.title} />
         <MarkedAnswers
           assignment={assignment}
           submission={submission}
