@@ -55,6 +55,7 @@ const en = {
     body: 'Nobody will see its questions or results again. Learners keep their coins.',
   },
   problems: {
+    alreadyDue: 'That day has passed. Choose a later one to publish.',
     noQuestions: 'Add at least one question.',
     tooFewOptions: 'Write at least two options.',
     repeatedOption: 'Two options are the same.',
@@ -63,6 +64,7 @@ const en = {
     audioMissing: 'A published question needs this audio.',
   },
   results: {
+    title: 'Results',
     submitted: '{{submitted}} of {{total}} submitted',
     average: 'Average {{averagePct}}%',
     late: '{{late}} late',
@@ -129,6 +131,7 @@ const tr: typeof en = {
     body: 'Soruları ve sonuçları artık kimse göremez. Öğrencilerin jetonları kalır.',
   },
   problems: {
+    alreadyDue: 'Bu tarih geçti. Yayımlamak için daha ileri bir gün seç.',
     noQuestions: 'En az bir soru ekle.',
     tooFewOptions: 'En az iki seçenek yaz.',
     repeatedOption: 'İki seçenek birbirinin aynısı.',
@@ -137,6 +140,7 @@ const tr: typeof en = {
     audioMissing: 'Yayımlanan her soruda bu ses olmalı.',
   },
   results: {
+    title: 'Sonuçlar',
     submitted: 'Teslim: {{submitted}} / {{total}}',
     average: 'Ortalama %{{averagePct}}',
     late: '{{late}} geç',

@@ -175,6 +175,17 @@ describe('a teacher', () => {
     expect(await screen.findByText('A published question needs this audio.')).toBeOnTheScreen();
   });
 
+  test('cannot publish a draft whose due date has passed', async () => {
+    const schoolClass = await aClass();
+    await aStudyAssignment(schoolClass, { status: 'draft', dueOn: daysFromToday(-1) });
+    await openLibraryAs(schoolClass.teacher);
+    await press(/^Unit 1 review/);
+
+    await press('Publish');
+
+    expect(await screen.findByText(/^That day has passed/)).toBeOnTheScreen();
+  });
+
   test('moves a question up with its answer', async () => {
     const schoolClass = await aClass();
     const { id, questions } = await aStudyAssignment(schoolClass, {

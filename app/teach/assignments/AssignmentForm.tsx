@@ -10,7 +10,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { showToast } from '@/hooks/useToast';
 import { useZodForm } from '@/hooks/useZodForm';
 
-import { type AssignmentValues, assignmentValuesSchema, valuesOf } from './assignmentValues';
+import { assignmentFormSchema, type AssignmentValues, valuesOf } from './assignmentValues';
 import { DeleteAssignmentButton } from './DeleteAssignmentButton';
 import { FrozenQuestions } from './FrozenQuestions';
 import { QuestionList } from './QuestionList';
@@ -22,8 +22,9 @@ const STATUSES_AFTER_DRAFT = ['published', 'closed'] as const;
 export function AssignmentForm({ saved }: { saved?: SavedAssignment }): ReactElement {
   const { t } = useTranslation();
   const { today } = useClasses();
+  const isDraft = !saved || saved.status === 'draft';
   const form = useZodForm(
-    assignmentValuesSchema,
+    assignmentFormSchema(isDraft, today),
     valuesOf(saved, today),
     t('assignmentEditor.problems', { returnObjects: true }),
   );
@@ -35,7 +36,6 @@ export function AssignmentForm({ saved }: { saved?: SavedAssignment }): ReactEle
   });
   // Questions that freeze during the visit stay in the form, so that the teacher can undo her edits.
   const [frozenQuestions] = useState(saved?.frozen ? saved.questions : null);
-  const isDraft = !saved || saved.status === 'draft';
 
   function pointToFault(errors: FieldErrors<AssignmentValues>): void {
     const index = form.getValues('questions').findIndex((_, place) => errors.questions?.[place]);

@@ -25,7 +25,7 @@ export function AssignmentResultsScreen({
     <Screen
       header={
         <Header
-          title={assignment.title}
+          title={t('assignmentEditor.results.title')}
           subtitle={t('assignments.due', { day: dates.withWeekday(assignment.dueOn) })}
         >
           <IconButton

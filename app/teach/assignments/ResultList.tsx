@@ -33,7 +33,7 @@ export function ResultList({ assignment }: { assignment: StudyAssignment }): Rea
         {(loaded) => (
           <List
             items={loaded.learners}
-            header={<Summary status={assignment.status} results={loaded} />}
+            header={<Summary assignment={assignment} results={loaded} />}
             renderRow={(learner) => (
               <LearnerRow learner={learner} onOpen={() => setOpened(learner)} />
             )}
@@ -62,15 +62,15 @@ export function ResultList({ assignment }: { assignment: StudyAssignment }): Rea
   );
 }
 
-function Summary({
-  status,
-  results,
-}: Pick<StudyAssignment, 'status'> & { results: ClassResults }): ReactElement {
+type SummaryProps = { assignment: StudyAssignment; results: ClassResults };
+
+function Summary({ assignment: { title, status }, results }: SummaryProps): ReactElement {
   const { t } = useTranslation();
   const { learners, submitted, late, averagePct } = results;
   const total = learners.length;
   return (
     <Card>
+      <Text variant="subheading">{title}</Text>
       <Row gap="lg">
         <ProgressRing
           size="medium"
@@ -78,7 +78,7 @@ function Summary({
           label={`${submitted}/${total}`}
         />
         <Column gap="xs" fill>
-          <Text variant="subheading">
+          <Text variant="strong">
             {t('assignmentEditor.results.submitted', { submitted, total })}
           </Text>
           {submitted > 0 && (

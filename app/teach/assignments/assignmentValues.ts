@@ -39,17 +39,27 @@ export function keyOf({
   return { options: options.filter((option) => option !== ''), answer: correct };
 }
 
-export const assignmentValuesSchema = studyAssignmentSchema
+const assignmentValuesSchema = studyAssignmentSchema
   .pick({ title: true, dueOn: true, status: true })
-  .extend({ questions: z.array(questionValuesSchema) })
-  .superRefine(({ status, questions }, context) => {
+  .extend({ questions: z.array(questionValuesSchema) });
+export type AssignmentValues = z.infer<typeof assignmentValuesSchema>;
+export type EditorForm = UseFormReturn<AssignmentValues, unknown, AssignmentValues>;
+
+export function assignmentFormSchema(
+  isDraft: boolean,
+  today: Day,
+): z.ZodEffects<typeof assignmentValuesSchema> {
+  return assignmentValuesSchema.superRefine(({ dueOn, status, questions }, context) => {
+    // A draft can outlast its due date, and would then be late for every learner from the start.
+    if (isDraft && status === 'published' && dueOn < today) {
+      context.addIssue({ code: 'custom', path: ['dueOn'], params: { problem: 'alreadyDue' } });
+    }
     const written = questions.map((question) => ({ ...question, ...keyOf(question) }));
     for (const { problem, path } of assignmentFaults({ status, questions: written })) {
       context.addIssue({ code: 'custom', path, params: { problem } });
     }
   });
-export type AssignmentValues = z.infer<typeof assignmentValuesSchema>;
-export type EditorForm = UseFormReturn<AssignmentValues, unknown, AssignmentValues>;
+}
 
 function savedAudio(path: string | null): AudioChoice | null {
   return path ? { source: path, durationSec: 0 } : null;
