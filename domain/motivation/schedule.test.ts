@@ -1,4 +1,4 @@
-import { isMotivationDue, nextMotivationDay, sendDayProblem } from './schedule';
+import { isMotivationDue, sendDayProblem, suggestedSendDay } from './schedule';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [
   '2027-03-08',
@@ -20,8 +20,12 @@ test('a Tuesday that has passed may not be chosen', () => {
   expect(sendDayProblem(TUESDAY, WEDNESDAY)).toBe('inThePast');
 });
 
-test('the day offered on a Wednesday is Thursday', () => {
-  expect(nextMotivationDay(WEDNESDAY)).toBe(THURSDAY);
+test.each([
+  ['2027-03-09T08:59+03:00', TUESDAY],
+  ['2027-03-09T09:00+03:00', THURSDAY],
+  ['2027-03-10T08:00+03:00', THURSDAY],
+])('at %s, the day offered is %s', (time, day) => {
+  expect(suggestedSendDay(Date.parse(time), 'Europe/Istanbul')).toBe(day);
 });
 
 test.each([

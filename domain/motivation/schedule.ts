@@ -26,6 +26,12 @@ export function nextMotivationDay(day: Day): Day {
   return isMotivationDay(day) ? day : nextMotivationDay(addDays(day, 1));
 }
 
+/** The first such day whose 09:00 is still to come, so that its message can still be changed. */
+export function suggestedSendDay(now: Instant, timeZone: string): Day {
+  const today = classDay(now, timeZone);
+  return nextMotivationDay(now < motivationAt(today, timeZone) ? today : addDays(today, 1));
+}
+
 export function isMotivationDue(sendOn: Day, now: Instant, timeZone: string): boolean {
   const daysLate = daysBetween(sendOn, classDay(now, timeZone));
   return now >= motivationAt(sendOn, timeZone) && daysLate <= MOTIVATION_CATCH_UP_DAYS;

@@ -9,6 +9,8 @@ import { useClass, useClasses } from '@/contexts/classes';
 import { useSession } from '@/contexts/session';
 import type { MotivationMessage } from '@/domain/documents/motivation';
 import type { User } from '@/domain/documents/people';
+import { suggestedSendDay } from '@/domain/motivation/schedule';
+import { useClock } from '@/hooks/useClock';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { showToast } from '@/hooks/useToast';
 import { type PathFor, useUploadTask } from '@/hooks/useUploadTask';
@@ -23,12 +25,13 @@ type Props = { message?: MotivationMessage; learners: User[] };
 export function MessageForm({ message, learners }: Props): ReactElement {
   const { t } = useTranslation();
   const { database, media } = useSession();
-  const { today } = useClasses();
+  const { today, timeZone } = useClasses();
+  const suggestedDay = useClock((now) => suggestedSendDay(now, timeZone));
   const { id: classId, teacherId } = useClass();
   const [id] = useState(() => message?.id ?? newId());
   const { control, formState, handleSubmit, trigger } = useZodForm(
     messageFormSchema(today, learners),
-    valuesOf(message, today),
+    valuesOf(message, suggestedDay),
     t('motivation.problems', { returnObjects: true }),
   );
   const leave = useLeaveGuard(formState.isDirty);

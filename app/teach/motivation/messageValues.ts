@@ -4,7 +4,7 @@ import { type AudioChoice, audioChoiceSchema } from '@/components/form';
 import type { MotivationMessage } from '@/domain/documents/motivation';
 import type { User } from '@/domain/documents/people';
 import * as field from '@/domain/fields';
-import { nextMotivationDay, sendDayProblem } from '@/domain/motivation/schedule';
+import { sendDayProblem } from '@/domain/motivation/schedule';
 
 export type MessageValues = Pick<MotivationMessage, 'userId' | 'sendOn'> & { audio: AudioChoice };
 
@@ -28,9 +28,9 @@ export function messageFormSchema(
 
 export function valuesOf(
   message: MotivationMessage | undefined,
-  today: field.Day,
+  suggestedDay: field.Day,
 ): Partial<MessageValues> {
-  if (!message) return { userId: null, sendOn: nextMotivationDay(today), audio: undefined };
+  if (!message) return { userId: null, sendOn: suggestedDay, audio: undefined };
   const { userId, sendOn, audioUrl, durationSec } = message;
   return { userId, sendOn, audio: { source: audioUrl, durationSec } };
 }
