@@ -6,17 +6,23 @@ import notifee, {
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import type { LocalReminder } from '../../types';
 import { CHANNEL_ID, ensureChannel } from './channel';
 import type { Notice } from './pushEvents';
 
+/** On Android, Notifee reads a notification's text as HTML. */
+function asPlainText(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
 async function schedule({ at, title, body, target }: LocalReminder): Promise<void> {
   await notifee.createTriggerNotification(
     {
       id: `${target.kind}-${target.id}-${at}`,
-      title,
-      body,
+      title: asPlainText(title),
+      body: asPlainText(body),
       data: target,
       android: {
         channelId: CHANNEL_ID,

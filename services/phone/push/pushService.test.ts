@@ -132,6 +132,12 @@ test('a reminder is an inexact alarm, which needs no permission', async () => {
   ]);
 });
 
+test("an assignment's title is not taken for HTML on Android", async () => {
+  await startApp().setReminders([{ ...aReminderIn(60_000), body: 'Q&A: <a> or <an>' }]);
+  const [{ body }] = notifee.createTriggerNotification.mock.lastCall;
+  expect(body).toBe('Q&amp;A: &lt;a> or &lt;an>');
+});
+
 test('a reminder whose time has passed is not announced again', async () => {
   const triggers = scheduledTriggers();
   await startApp().setReminders([aReminderIn(-1)]);
