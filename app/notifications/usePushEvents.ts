@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services';
-import { useSession, useUser } from '@/contexts/session';
+import { useUser } from '@/contexts/session';
 import type { PushTarget } from '@/domain/pushTarget';
 
-/** Opens what a tapped notification names, and fetches the motivation message that one announces. */
+/** Opens what a tapped notification names. */
 export function usePushEvents(): void {
   const { push } = useServices();
-  const { queryClient } = useSession();
   const { classId } = useUser();
   const navigation = useNavigation();
 
@@ -20,9 +19,7 @@ export function usePushEvents(): void {
     }
 
     return push.onReceive(({ target, tapped }) => {
-      if (target.kind === 'motivation')
-        void queryClient.invalidateQueries({ queryKey: ['motivationDeliveries'] });
       if (tapped) open(target);
     });
-  }, [classId, navigation, push, queryClient]);
+  }, [classId, navigation, push]);
 }

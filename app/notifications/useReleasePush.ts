@@ -1,7 +1,7 @@
 import { usePhoneStorage, useServices } from '@/contexts/services';
 import { useSession, useUser } from '@/contexts/session';
 import { withPatience } from '@/services/connection';
-import { silencePhone } from '@/services/pushToken';
+import { holdsToken, silencePhone } from '@/services/pushToken';
 
 const MOMENT_MS = 1500;
 
@@ -13,7 +13,9 @@ export function useReleasePush(): () => Promise<void> {
   const { id, pushToken } = useUser();
 
   async function clearAddress(): Promise<void> {
-    if (pushToken) await database.update('users', id, { pushToken: null, pushChannel: null });
+    // A phone that was never allowed to notify leaves the person's other phone its pushes.
+    if (!pushToken || !holdsToken(phoneStorage)) return;
+    await database.update('users', id, { pushToken: null, pushChannel: null });
   }
 
   return async () => {
