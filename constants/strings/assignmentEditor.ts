@@ -40,7 +40,6 @@ const en = {
   done: 'Done',
   saveDraft: 'Save draft',
   publish: 'Publish',
-  finishQuestion: 'Finish question {{number}} first.',
   confirmPublish: {
     title: 'Publish to the class?',
     body: 'Learners will see it at once. You can change the questions until the first learner submits.',
@@ -116,7 +115,6 @@ const tr: typeof en = {
   done: 'Tamam',
   saveDraft: 'Taslağı kaydet',
   publish: 'Yayımla',
-  finishQuestion: 'Önce {{number}}. soruyu tamamla.',
   confirmPublish: {
     title: 'Sınıfa yayımlansın mı?',
     body: 'Öğrenciler ödevi hemen görür. İlk öğrenci gönderene kadar soruları değiştirebilirsin.',

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChips, FormDay, FormText, SaveButton } from '@/components/form';
@@ -37,14 +36,8 @@ export function AssignmentForm({ saved }: { saved?: SavedAssignment }): ReactEle
   // Questions that freeze during the visit stay in the form, so that the teacher can undo her edits.
   const [frozenQuestions] = useState(saved?.frozen ? saved.questions : null);
 
-  function pointToFault(errors: FieldErrors<AssignmentValues>): void {
-    const index = form.getValues('questions').findIndex((_, place) => errors.questions?.[place]);
-    if (index === -1) showToast(t('errors.field.seeMarked'), 'wrong');
-    else showToast(t('assignmentEditor.finishQuestion', { number: index + 1 }), 'wrong');
-  }
-
   function whenValid(proceed: (values: AssignmentValues) => void): void {
-    void form.handleSubmit(proceed, pointToFault)();
+    void form.handleSubmit(proceed)();
   }
 
   function saveDraft(): void {
