@@ -3,7 +3,7 @@ import type { CallableInput } from '../callables';
 export type AssignmentInput = CallableInput<'saveAssignment'>;
 export type QuestionInput = AssignmentInput['questions'][number];
 
-export type AssignmentProblem =
+type AssignmentProblem =
   | 'noQuestions'
   | 'repeatedQuestion'
   | 'tooFewOptions'
@@ -18,7 +18,7 @@ type WrittenQuestion = Pick<QuestionInput, 'id' | 'kind' | 'options' | 'answer'>
   audioEnUrl: unknown;
 };
 
-type Fault = { problem: AssignmentProblem; path: (string | number)[] };
+export type Fault = { problem: AssignmentProblem; path: (string | number)[] };
 
 export const FEWEST_OPTIONS = 2;
 const AUDIO_FIELDS = ['audioTrUrl', 'audioEnUrl'] as const;

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldError, SectionTitle, Text } from '@/components/ui';
+import { Button, Column, Field, Text } from '@/components/ui';
 import { LIMITS } from '@/domain/limits';
 import { askToConfirm } from '@/hooks/useConfirmation';
 
@@ -35,35 +35,35 @@ export function QuestionList({ form }: { form: EditorForm }): ReactElement {
   }
 
   return (
-    <>
-      <SectionTitle title={t('assignmentEditor.questions')} />
-      {fields.map(({ id }, index) => (
-        <QuestionRow
-          key={id}
-          number={index + 1}
-          question={form.getValues(`questions.${index}`)}
-          invalid={errors?.[index] !== undefined}
-          onEdit={() => setOpenIndex(index)}
-          onMoveUp={() => move(index, index - 1)}
-          onRemove={() => askToRemove(index)}
-        />
-      ))}
-      {listError ? <FieldError text={listError} /> : null}
-      {fields.length < LIMITS.questions ? (
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('assignmentEditor.addQuestion')}
-          onPress={add}
-        />
-      ) : (
-        <Text tone="muted" centered>
-          {t('assignmentEditor.mostQuestions', { limit: LIMITS.questions })}
-        </Text>
-      )}
-      {openIndex !== null && (
-        <QuestionSheet form={form} index={openIndex} onClose={() => close(openIndex)} />
-      )}
-    </>
+    <Field label={t('assignmentEditor.questions')} error={listError}>
+      <Column>
+        {fields.map(({ id }, index) => (
+          <QuestionRow
+            key={id}
+            number={index + 1}
+            question={form.getValues(`questions.${index}`)}
+            invalid={errors?.[index] !== undefined}
+            onEdit={() => setOpenIndex(index)}
+            onMoveUp={() => move(index, index - 1)}
+            onRemove={() => askToRemove(index)}
+          />
+        ))}
+        {fields.length < LIMITS.questions ? (
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('assignmentEditor.addQuestion')}
+            onPress={add}
+          />
+        ) : (
+          <Text tone="muted" centered>
+            {t('assignmentEditor.mostQuestions', { limit: LIMITS.questions })}
+          </Text>
+        )}
+        {openIndex !== null && (
+          <QuestionSheet form={form} index={openIndex} onClose={() => close(openIndex)} />
+        )}
+      </Column>
+    </Field>
   );
 }

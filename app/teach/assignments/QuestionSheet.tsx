@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +7,10 @@ import { Button, Column, FieldError, Sheet } from '@/components/ui';
 import { promptSchema } from '@/domain/documents/study';
 import { FEWEST_OPTIONS } from '@/domain/study/validAssignment';
 import { useMicrophoneOn } from '@/hooks/useMicrophoneOn';
+import { useRefusedForms } from '@/hooks/useRefusedForms';
 import { showToast } from '@/hooks/useToast';
 
-import { type EditorForm, OPTION_LETTERS } from './assignmentValues';
+import { type EditorForm, faultsIn, OPTION_LETTERS } from './assignmentValues';
 
 // A keyboard set to Turkish would "correct" English words, and wrong options are wrong on purpose.
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -28,11 +29,22 @@ export function QuestionSheet({
   const question = useWatch({ control, name });
   const { isSubmitted } = useFormState({ control });
   const recording = useMicrophoneOn();
+  const justOpened = useRef(true);
 
   // A fault can span several fields, and the form itself checks again only the one that changed.
+  // A whole check redraws every question, which is too slow for each keystroke.
+  const faults = JSON.stringify(
+    faultsIn({ status: form.getValues('status'), questions: [question] }),
+  );
   useEffect(() => {
     if (isSubmitted) void trigger('questions');
-  }, [isSubmitted, question, trigger]);
+  }, [faults, isSubmitted, trigger]);
+
+  function scrollToFault(): void {
+    if (justOpened.current && form.getFieldState(name).invalid)
+      useRefusedForms.setState((count) => count + 1);
+    justOpened.current = false;
+  }
 
   function close(): void {
     if (recording) showToast(t('assignmentEditor.stopRecording'), 'wrong');
@@ -41,7 +53,7 @@ export function QuestionSheet({
 
   return (
     <Sheet visible title={t('assignmentEditor.question', { number: index + 1 })} onClose={close}>
-      <Column>
+      <Column onLayout={scrollToFault}>
         <FormText
           control={control}
           name={`${name}.prompt`}

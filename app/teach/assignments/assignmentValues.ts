@@ -6,7 +6,7 @@ import { addDays } from '@/domain/classTime';
 import { promptSchema, studyAssignmentSchema } from '@/domain/documents/study';
 import type { Day } from '@/domain/fields';
 import { LIMITS } from '@/domain/limits';
-import { assignmentFaults, type QuestionInput } from '@/domain/study/validAssignment';
+import { assignmentFaults, type Fault, type QuestionInput } from '@/domain/study/validAssignment';
 import { newId } from '@/services/newId';
 
 import type { SavedAssignment } from './useClassAssignments';
@@ -34,9 +34,10 @@ export function keyOf({
   correctLetter,
   answer,
 }: QuestionValues): Pick<QuestionInput, 'options' | 'answer'> {
-  if (kind === 'typed') return { options: [], answer };
-  const correct = options[OPTION_LETTERS.indexOf(correctLetter)] ?? '';
-  return { options: options.filter((option) => option !== ''), answer: correct };
+  if (kind === 'typed') return { options: [], answer: answer.trim() };
+  const trimmed = options.map((option) => option.trim());
+  const correct = trimmed[OPTION_LETTERS.indexOf(correctLetter)] ?? '';
+  return { options: trimmed.filter((option) => option !== ''), answer: correct };
 }
 
 const assignmentValuesSchema = studyAssignmentSchema
@@ -44,6 +45,14 @@ const assignmentValuesSchema = studyAssignmentSchema
   .extend({ questions: z.array(questionValuesSchema) });
 export type AssignmentValues = z.infer<typeof assignmentValuesSchema>;
 export type EditorForm = UseFormReturn<AssignmentValues, unknown, AssignmentValues>;
+
+export function faultsIn({
+  status,
+  questions,
+}: Pick<AssignmentValues, 'status' | 'questions'>): Fault[] {
+  const written = questions.map((question) => ({ ...question, ...keyOf(question) }));
+  return assignmentFaults({ status, questions: written });
+}
 
 export function assignmentFormSchema(
   isDraft: boolean,
@@ -54,8 +63,7 @@ export function assignmentFormSchema(
     if (isDraft && status === 'published' && dueOn < today) {
       context.addIssue({ code: 'custom', path: ['dueOn'], params: { problem: 'alreadyDue' } });
     }
-    const written = questions.map((question) => ({ ...question, ...keyOf(question) }));
-    for (const { problem, path } of assignmentFaults({ status, questions: written })) {
+    for (const { problem, path } of faultsIn({ status, questions })) {
       context.addIssue({ code: 'custom', path, params: { problem } });
     }
   });
