@@ -4,7 +4,7 @@ import { recordId } from '@/domain/ids';
 import { nextMotivationDay } from '@/domain/motivation/schedule';
 
 import { aMotivationMessage } from '../functions/jobs/aMotivationMessage';
-import { aClass, aLearner, daysFromToday, read, readWhere, save } from '../support';
+import { aClass, aLearner, daysFromToday, db, read, readWhere, save } from '../support';
 import { audio, pickDay, press, renderApp } from '../support/phone';
 
 const [PAST_TUESDAY, PAST_THURSDAY] = ['2026-03-10', '2026-03-12'];
@@ -100,6 +100,19 @@ test('a teacher sees how many have played a sent message', async () => {
   await press(/^Whole class/);
 
   expect(await screen.findByText('Played by 1 of 2')).toBeOnTheScreen();
+});
+
+test('deleting a message that is already gone succeeds', async () => {
+  const schoolClass = await aClass();
+  const { id } = await aMotivationMessage(schoolClass, { sendOn: '2041-03-05' });
+  await openScheduleAs(schoolClass.teacher);
+  await press(/^Whole class/);
+  await press('Delete the message');
+  await db.doc(`motivationMessages/${id}`).delete();
+
+  await press('Delete');
+
+  expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });
 
 test('leaving in the middle of a recording asks first', async () => {

@@ -15,6 +15,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { showToast } from '@/hooks/useToast';
 import { type PathFor, useUploadTask } from '@/hooks/useUploadTask';
 import { useZodForm } from '@/hooks/useZodForm';
+import { refusalOf } from '@/services/errors';
 import { newId } from '@/services/newId';
 
 import { messageFormSchema, type MessageValues, valuesOf } from './messageValues';
@@ -57,7 +58,10 @@ export function MessageForm({ message, learners }: Props): ReactElement {
   });
 
   async function remove(): Promise<void> {
-    await database.remove('motivationMessages', id);
+    await database.remove('motivationMessages', id).catch((error: unknown) => {
+      // The rules cannot tell whose a message was once it is gone, so they refuse a second try.
+      if (refusalOf(error) !== 'notAllowed') throw error;
+    });
     media.discard([message?.audioUrl]);
   }
 
@@ -67,6 +71,7 @@ export function MessageForm({ message, learners }: Props): ReactElement {
         <Header title={t(message ? 'motivation.editMessage' : 'motivation.newMessage')}>
           {message && (
             <DeleteButton
+              label={t('motivation.deleteLabel')}
               question={t('motivation.delete', { returnObjects: true })}
               remove={remove}
               changes={['motivationMessages']}

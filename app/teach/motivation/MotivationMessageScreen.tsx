@@ -22,7 +22,13 @@ export function MotivationMessageScreen({ route }: ScreenProps<'MotivationMessag
   return (
     <Screen header={<Header title={t('motivation.title')} />}>
       <Loaded from={schedule}>
-        {() => <EmptyState illustration="motivation" title={t('motivation.gone')} />}
+        {() => (
+          <EmptyState
+            illustration="motivation"
+            title={t('motivation.gone')}
+            hint={t('motivation.goneHint')}
+          />
+        )}
       </Loaded>
     </Screen>
   );

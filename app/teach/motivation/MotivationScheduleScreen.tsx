@@ -20,7 +20,8 @@ import { formatDuration } from '@/domain/duration';
 import { useDates } from '@/hooks/useDates';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 
-import { recipientName } from './recipientName';
+import { PlayedBadge } from './PlayedBadge';
+import { recipientName } from './recipient';
 import { useIsSent, usePlayedCount, useSchedule } from './useSchedule';
 
 export function MotivationScheduleScreen({
@@ -91,6 +92,7 @@ function MessageRow({ message, recipient, onPress }: RowProps): ReactElement {
 function SentBadges({ message }: { message: MotivationMessage }): ReactElement {
   const { t } = useTranslation();
   const played = usePlayedCount(message).data;
+  if (message.userId && played !== undefined) return <PlayedBadge played={played > 0} />;
   return (
     <>
       <Badge tone="right" icon="checkmark-circle" label={t('motivation.sent')} />

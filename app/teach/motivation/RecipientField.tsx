@@ -14,7 +14,7 @@ import {
 import type { User } from '@/domain/documents/people';
 import { searchFor } from '@/domain/names';
 
-import { recipientName } from './recipientName';
+import { recipientName } from './recipient';
 
 // A sheet draws all of its rows, so a large class is reached by searching.
 const MOST_LISTED = 30;

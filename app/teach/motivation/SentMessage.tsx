@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ClipBar } from '@/components/ClipControls';
 import {
   Avatar,
-  Badge,
   Card,
   EmptyState,
   Header,
@@ -22,7 +21,8 @@ import { useClipPlayer } from '@/hooks/useClipPlayer';
 import { useDates } from '@/hooks/useDates';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 
-import { recipientName } from './recipientName';
+import { PlayedBadge } from './PlayedBadge';
+import { canReach, recipientName } from './recipient';
 import { useDeliveries } from './useSchedule';
 
 type Props = { message: MotivationMessage; learners: User[] };
@@ -42,20 +42,21 @@ export function SentMessage({ message, learners }: Props): ReactElement {
         />
       </Card>
       <Loaded from={useDeliveries(message)}>
-        {(deliveries) => <Listeners deliveries={deliveries} learners={learners} />}
+        {(deliveries) => (
+          <Listeners message={message} deliveries={deliveries} learners={learners} />
+        )}
       </Loaded>
     </Screen>
   );
 }
 
 function Listeners({
+  message,
   deliveries,
   learners,
-}: {
-  deliveries: MotivationDelivery[];
-  learners: User[];
-}): ReactElement {
+}: Props & { deliveries: MotivationDelivery[] }): ReactElement {
   const { t } = useTranslation();
+  const whyNobody = canReach(message.userId, learners) ? 'onItsWay' : 'learnerGone';
   const listeners = deliveries
     .map(({ id, userId, played }) => ({ id, played, name: recipientName(userId, learners, t) }))
     .sort((first, second) => compareNames(first.name, second.name));
@@ -77,17 +78,10 @@ function Listeners({
       onRefresh={useRefreshScreen()}
       empty={
         <EmptyState
-          illustration="waiting"
-          title={t('motivation.undelivered')}
-          hint={t('motivation.undeliveredHint')}
+          illustration="motivation"
+          {...t(`motivation.${whyNobody}`, { returnObjects: true })}
         />
       }
     />
   );
-}
-
-function PlayedBadge({ played }: { played: boolean }): ReactElement {
-  const { t } = useTranslation();
-  if (!played) return <Badge label={t('motivation.notPlayed')} />;
-  return <Badge tone="right" icon="checkmark-circle" label={t('motivation.played')} />;
 }

@@ -6,6 +6,8 @@ import type { User } from '@/domain/documents/people';
 import * as field from '@/domain/fields';
 import { sendDayProblem } from '@/domain/motivation/schedule';
 
+import { canReach } from './recipient';
+
 export type MessageValues = Pick<MotivationMessage, 'userId' | 'sendOn'> & { audio: AudioChoice };
 
 export function messageFormSchema(
@@ -13,11 +15,9 @@ export function messageFormSchema(
   learners: User[],
 ): z.ZodType<MessageValues, z.ZodObjectDef> {
   return z.object({
-    userId: field.id
-      .nullable()
-      .refine((userId) => userId === null || learners.some(({ id }) => id === userId), {
-        params: { problem: 'leftClass' },
-      }),
+    userId: field.id.nullable().refine((userId) => canReach(userId, learners), {
+      params: { problem: 'leftClass' },
+    }),
     sendOn: field.day.superRefine((day, context) => {
       const problem = sendDayProblem(day, today);
       if (problem) context.addIssue({ code: 'custom', params: { problem } });

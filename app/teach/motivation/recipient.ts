@@ -6,3 +6,8 @@ export function recipientName(userId: string | null, learners: User[], t: TFunct
   if (userId === null) return t('motivation.wholeClass');
   return learners.find(({ id }) => id === userId)?.displayName ?? t('motivation.formerLearner');
 }
+
+/** A personal message does not follow its learner out of the class. */
+export function canReach(userId: string | null, learners: User[]): boolean {
+  return userId === null || learners.some(({ id }) => id === userId);
+}
