@@ -4,7 +4,7 @@ import * as field from '../fields';
 import { LIMITS } from '../limits';
 
 /** What a system message is about, so that each side reads it in their own language. */
-export const reminderSchema = z.object({
+const reminderSchema = z.object({
   kind: z.enum(['study', 'video']),
   /** The study assignment or the lesson. */
   targetId: field.id,

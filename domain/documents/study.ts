@@ -43,7 +43,7 @@ export const studyAssignmentSchema = z.object({
 });
 export type StudyAssignment = z.infer<typeof studyAssignmentSchema>;
 
-export const markSchema = questionSchema
+const markSchema = questionSchema
   .pick({ answer: true, audioTrUrl: true, audioEnUrl: true })
   .extend({ questionId: field.id, correct: z.boolean() });
 export type Mark = z.infer<typeof markSchema>;

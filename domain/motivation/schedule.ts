@@ -4,7 +4,7 @@ import type { Day, Instant } from '../fields';
 const MOTIVATION_HOUR = 9;
 export const MOTIVATION_CATCH_UP_DAYS = 6;
 
-export type SendDayProblem = 'notMotivationDay' | 'inThePast';
+type SendDayProblem = 'notMotivationDay' | 'inThePast';
 
 export function isMotivationDay(day: Day): boolean {
   const weekday = weekdayOf(day);

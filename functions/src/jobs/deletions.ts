@@ -12,7 +12,7 @@ import { attemptEach } from './attemptEach';
 const TOKEN_LIFETIME_MS = HOUR_MS;
 
 /** Removes every media file whose path starts with `prefix`. */
-export type FileRemover = (prefix: string) => Promise<void>;
+type FileRemover = (prefix: string) => Promise<void>;
 
 /** Removes the files of deleted accounts, and whatever a deletion that failed half-way has left. */
 export async function finishDeletions(
