@@ -96,6 +96,16 @@ test('a picture that failed to upload is sent by Retry', async () => {
   ]);
 });
 
+test('the list of chats shows that a message was not sent', async () => {
+  const { app } = await aLearnerInTheirThread();
+  await app.goOffline();
+  await send('See you tomorrow');
+
+  await press('Back');
+
+  expect(await screen.findByText('1 not sent')).toBeOnTheScreen();
+});
+
 test('a discarded message is never sent', async () => {
   const { app, threadId } = await aLearnerInTheirThread();
   await app.goOffline();
