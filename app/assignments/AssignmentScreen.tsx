@@ -9,25 +9,39 @@ import { useUser } from '@/contexts/session';
 import { teacherThreadId } from '@/domain/ids';
 import { countAnswered } from '@/domain/study/draft';
 import type { Work } from '@/domain/study/work';
+import type { Loadable } from '@/hooks/loadable';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
 
 import { CheckStep } from './CheckStep';
 import { MissingAssignment } from './MissingAssignment';
 import { QuestionsStep } from './QuestionsStep';
 import { ResultStep } from './ResultStep';
-import { useStudyAgenda } from './useStudyAgenda';
+import { useSearchFor, useStudyAgenda } from './useStudyAgenda';
 
 /** The submission decides the step, so a learner who leaves comes back to where they were. */
 export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactElement {
+  const { assignmentId } = route.params;
   const agenda = useStudyAgenda();
-  const work = agenda.data?.all.find(({ id }) => id === route.params.assignmentId);
-  if (!work) return <MissingAssignment from={agenda} />;
+  const work = agenda.data?.all.find(({ id }) => id === assignmentId);
+  if (!work) return <UnknownAssignment id={assignmentId} agenda={agenda} />;
 
   const { assignment, submission, stage } = work;
   if (stage === 'missed') return <ClosedAssignment work={work} />;
   if (!submission || stage === 'draft') return <QuestionsStep key={work.id} work={work} />;
   if (stage === 'locked') return <CheckStep assignment={assignment} submission={submission} />;
   return <ResultStep assignment={assignment} submission={submission} />;
+}
+
+/** A reminder can name an assignment that is newer than the phone's copy. */
+function UnknownAssignment({
+  id,
+  agenda,
+}: {
+  id: string;
+  agenda: Loadable<unknown>;
+}): ReactElement {
+  const search = useSearchFor(id);
+  return <MissingAssignment from={agenda.data ? search : agenda} />;
 }
 
 function ClosedAssignment({ work }: { work: Work }): ReactElement {
