@@ -55,6 +55,13 @@ test.each(['users', 'leaderboard'])('each balance in %s is the sum of its coin e
   }
 });
 
+test('every learner has a leaderboard row, without which they cannot be linked', () => {
+  const { users, leaderboard } = buildCourse(THURSDAY_NOON);
+  const learners = users.filter(({ role }) => role === 'learner');
+
+  expect(leaderboard.map(({ id }) => id)).toEqual(learners.map(({ id }) => id));
+});
+
 test('Elif has four words to review', () => {
   const { wrongWords } = buildCourse(THURSDAY_NOON);
 

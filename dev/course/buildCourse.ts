@@ -1,3 +1,5 @@
+import { newSupportThread } from '@/domain/chat/newThreads';
+import { DEFAULT_TIME_ZONE } from '@/domain/classTime';
 import { newLeaderboardRow, rowAfterRewards } from '@/domain/coins/leaderboard';
 import type { CollectionName, DocumentOf } from '@/domain/collections';
 import type { Instant } from '@/domain/fields';
@@ -11,7 +13,7 @@ import { buildQuestions, buildStudyAssignment, studyHistory } from './history/st
 import { buildVideoAssignments, videoHistory } from './history/videos';
 import { gameHistory } from './history/wordGame';
 import { buildLibrary } from './library';
-import { linkedUser, staffAndWaitingUsers } from './users';
+import { linkedUser, staffUsers, waitingUsers } from './users';
 
 export type Course = { [Name in CollectionName]: DocumentOf<Name>[] };
 
@@ -49,22 +51,23 @@ function enrol(course: Course, learner: SampleLearner, now: Instant): void {
 
 /** Every document of a school in mid-term, dated from `now`. */
 export function buildCourse(now: Instant): Course {
+  const waiting = waitingUsers(now);
   const course: Course = {
     ...buildLibrary(now),
     classes: CLASSES,
-    users: staffAndWaitingUsers(now),
+    users: [...staffUsers(now), ...waiting],
     videoAssignments: buildVideoAssignments(now),
     studyAssignments: ASSIGNMENTS.map((sample) => buildStudyAssignment(sample, now)),
     questions: ASSIGNMENTS.flatMap(buildQuestions),
     motivationMessages: buildMotivationMessages(now),
-    leaderboard: [],
+    leaderboard: waiting.map((user) => newLeaderboardRow(user, user.createdAt, DEFAULT_TIME_ZONE)),
     coinEvents: [],
     gameAnswers: [],
     wrongWords: [],
     lessonProgress: [],
     practiceResults: [],
     submissions: [],
-    threads: [],
+    threads: waiting.map(newSupportThread),
     messages: [],
     motivationDeliveries: [],
   };

@@ -11,13 +11,16 @@ function signedUp({ id, displayName }: Person, level: Level, day: Day): User {
   return newLearner({ id, displayName, email, level, language: 'en', createdAt: noonOn(day) });
 }
 
-export function staffAndWaitingUsers(now: Instant): User[] {
+export function staffUsers(now: Instant): User[] {
   const beforeTerm = dayFromToday(-60, now);
   return [
     { ...signedUp(TEACHER, 'C1', beforeTerm), role: 'teacher' },
     { ...signedUp(SUPPORT, 'B2', beforeTerm), role: 'support' },
-    ...WAITING.map((person) => signedUp(person, person.level, dayFromToday(-1, now))),
   ];
+}
+
+export function waitingUsers(now: Instant): User[] {
+  return WAITING.map((person) => signedUp(person, person.level, dayFromToday(-1, now)));
 }
 
 export function linkedUser(learner: SampleLearner, rewards: Reward[], now: Instant): User {
