@@ -171,7 +171,7 @@ test('a reminder opens a lesson that the phone has not fetched yet', async () =>
   await press(/Chat/, 'tab');
   await press(/Ayşe Arslan/);
 
-  await press(/The verb to be · /);
+  await press(/Remember to watch your video/);
 
   expect(await screen.findByText('Red and blue')).toBeOnTheScreen();
 });
