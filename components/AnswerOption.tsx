@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, tint } from '@/constants/theme';
+import { OPTION_LETTERS } from '@/domain/choices';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 import { Icon, Tappable, Text } from './ui';
@@ -69,7 +70,7 @@ const Letter = memo(function Letter({ index }: { index: number }): ReactElement 
   return (
     <View style={styles.letter}>
       <Text variant="label" maxFontSizeMultiplier={1}>
-        {'ABCD'[index]}
+        {OPTION_LETTERS[index]}
       </Text>
     </View>
   );

@@ -1,14 +1,12 @@
 import { z } from 'zod/v3';
 
+import { FEWEST_OPTIONS, OPTION_LETTERS } from '../choices';
 import {
   listeningItemSchema,
   type ListeningQuestion,
   listeningQuestionSchema,
 } from '../documents/practice';
 import { LIMITS } from '../limits';
-
-export const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
-export const FEWEST_OPTIONS = 2;
 
 /** The form always has four boxes for options, and those left empty are dropped. */
 const questionFieldsSchema = listeningQuestionSchema.pick({ id: true, prompt: true }).extend({

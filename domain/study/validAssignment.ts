@@ -1,4 +1,5 @@
 import type { CallableInput } from '../callables';
+import { FEWEST_OPTIONS } from '../choices';
 
 export type AssignmentInput = CallableInput<'saveAssignment'>;
 export type QuestionInput = AssignmentInput['questions'][number];
@@ -20,7 +21,6 @@ type WrittenQuestion = Pick<QuestionInput, 'id' | 'kind' | 'options' | 'answer'>
 
 export type Fault = { problem: AssignmentProblem; path: (string | number)[] };
 
-export const FEWEST_OPTIONS = 2;
 const AUDIO_FIELDS = ['audioTrUrl', 'audioEnUrl'] as const;
 
 function answerFaults({ kind, options, answer }: WrittenQuestion): Fault[] {

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { FormAudio, FormChips, FormText } from '@/components/form';
 import { Button, Column, FieldError, Sheet } from '@/components/ui';
 import { promptSchema } from '@/domain/documents/study';
-import { FEWEST_OPTIONS } from '@/domain/study/validAssignment';
+import { FEWEST_OPTIONS, OPTION_LETTERS } from '@/domain/choices';
 import { useMicrophoneOn } from '@/hooks/useMicrophoneOn';
 import { useRefusedForms } from '@/hooks/useRefusedForms';
 import { showToast } from '@/hooks/useToast';
 
-import { type EditorForm, faultsIn, OPTION_LETTERS } from './assignmentValues';
+import { type EditorForm, faultsIn } from './assignmentValues';
 
 // A keyboard set to Turkish would "correct" English words, and wrong options are wrong on purpose.
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;

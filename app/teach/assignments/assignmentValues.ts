@@ -1,6 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
+import { OPTION_LETTERS } from '@/domain/choices';
 import { type AudioChoice, audioChoiceSchema } from '@/components/form';
 import { addDays } from '@/domain/classTime';
 import { promptSchema, studyAssignmentSchema } from '@/domain/documents/study';
@@ -11,7 +12,6 @@ import { newId } from '@/services/newId';
 
 import type { SavedAssignment } from './useClassAssignments';
 
-export const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
 const USUAL_DAYS_TO_FINISH = 7;
 
 /**

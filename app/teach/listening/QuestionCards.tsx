@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AddButton, FormChips, FormText, WRAPPING_LINE } from '@/components/form';
 import { Card, IconButton, SectionTitle } from '@/components/ui';
 import { LIMITS } from '@/domain/limits';
-import { FEWEST_OPTIONS, OPTION_LETTERS } from '@/domain/listening/listeningForm';
+import { FEWEST_OPTIONS, OPTION_LETTERS } from '@/domain/choices';
 import { askToConfirm } from '@/hooks/useConfirmation';
 
 import { blankQuestion, type ListeningForm } from './useListeningForm';
