@@ -19,8 +19,11 @@ export function connectServer(functions: Functions): CallServer {
     extraTimeMs = 0,
   ) => {
     requireConnection();
-    const call = httpsCallable<CallableInput<Name>, CallableReply<Name>>(functions, name);
+    const timeout = CALL_TIMEOUT_MS + extraTimeMs;
+    const call = httpsCallable<CallableInput<Name>, CallableReply<Name>>(functions, name, {
+      timeout,
+    });
     // The SDK's own time limit starts only once it has a sign-in token, which can take minutes.
-    return (await withPatience(call(input), CALL_TIMEOUT_MS + extraTimeMs)).data;
+    return (await withPatience(call(input), timeout)).data;
   };
 }
