@@ -1,5 +1,6 @@
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 import { type CallableFunction, HttpsError, onCall } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
 import type { SafeParseReturnType } from 'zod/v3';
 
 import {
@@ -37,6 +38,13 @@ function withWellFormedText(data: unknown): unknown {
   );
 }
 
+/** Left alone, a crash would reach the phone as `internal`, which is also its code for no signal. */
+function failAsServerFault(error: unknown): never {
+  if (error instanceof HttpsError) throw error;
+  logger.error(error);
+  throw new HttpsError('unknown', 'The server failed.');
+}
+
 export function callable<Name extends CallableName>(
   name: Name,
   handle: (call: Call, input: Inputs[Name]) => Promise<CallableReply<Name>>,
@@ -46,6 +54,8 @@ export function callable<Name extends CallableName>(
     const input = parsers[name].safeParse(withWellFormedText(data));
     if (!input.success) refuse('invalid', input.error.issues[0]?.message);
     const email = auth.token.email ?? '';
-    return handle({ db: getFirestore(), uid: auth.uid, email, now: Date.now() }, input.data);
+    return handle({ db: getFirestore(), uid: auth.uid, email, now: Date.now() }, input.data).catch(
+      failAsServerFault,
+    );
   });
 }
