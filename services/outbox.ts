@@ -2,8 +2,10 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { type Action, actionSchema, type NewAction } from '@/domain/actions';
 import type { SyncReply } from '@/domain/callables';
+import type { Instant } from '@/domain/fields';
 import { LIMITS } from '@/domain/limits';
 import type { Refusal } from '@/domain/refusals';
+import { timeOfChange } from '@/domain/sync/timeOfChange';
 
 import { refusalOf } from './errors';
 import { loadOutbox, type OutboxState, storeEntry, storeReceipt } from './outboxStorage';
@@ -26,6 +28,8 @@ type AddOptions = {
   coins?: number;
   /** Lets frequent actions, such as watch progress, gather into one call. */
   canWait?: boolean;
+  /** When the draft or bookmark that this one replaces was made, perhaps by a faster clock. */
+  after?: Instant | null;
 };
 
 type State = OutboxState & {
@@ -53,10 +57,11 @@ export class Outbox {
   /** Resolves once the action is on disk. It never waits for the network. */
   async add(
     newAction: NewAction,
-    { coins = 0, canWait = false }: AddOptions = {},
+    { coins = 0, canWait = false, after }: AddOptions = {},
   ): Promise<Action> {
-    // The latest draft or bookmark stands, so a clock that is put back must not reverse the order.
-    const at = Math.max(Date.now(), this.state.getState().entries.at(-1)?.action.at ?? 0);
+    // The latest draft or bookmark stands, so a wrong clock must not reverse the order.
+    const lastWaiting = this.state.getState().entries.at(-1)?.action.at ?? 0;
+    const at = Math.max(timeOfChange(Date.now(), after), lastWaiting);
     const action = actionSchema.parse({ ...newAction, id: this.parts.newId(), at });
     const entry = { position: ++this.lastPosition, action, coins };
     await storeEntry(this.parts.storage, entry);

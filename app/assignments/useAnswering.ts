@@ -4,6 +4,7 @@ import { useSession } from '@/contexts/session';
 import type { Answers } from '@/domain/documents/study';
 import { answersTo, type Draft, isAheadOf } from '@/domain/study/draft';
 import type { Work } from '@/domain/study/work';
+import { timeOfChange } from '@/domain/sync/timeOfChange';
 import { useShowError } from '@/hooks/useErrors';
 import { useInView } from '@/hooks/useInView';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
@@ -36,7 +37,8 @@ export function useAnswering({ assignment, submission, answers: saved }: Work): 
   const unsent = useRef(onPhone !== null && isAheadOf(onPhone, submission));
 
   function setAnswer(questionId: string, answer: string): void {
-    const draft: Draft = { answers: { ...answers, [questionId]: answer }, at: Date.now() };
+    const at = timeOfChange(Date.now(), submission?.draftedAt);
+    const draft: Draft = { answers: { ...answers, [questionId]: answer }, at };
     unsent.current = true;
     setEdited(draft.answers);
     storage.write(draftKey(assignmentId), draft).catch(showError);
@@ -45,10 +47,12 @@ export function useAnswering({ assignment, submission, answers: saved }: Work): 
   function sendDraft(): void {
     if (!unsent.current) return;
     unsent.current = false;
-    outbox.add({ kind: 'draft', assignmentId, answers }).catch((error: unknown) => {
-      unsent.current = true;
-      showError(error);
-    });
+    outbox
+      .add({ kind: 'draft', assignmentId, answers }, { after: submission?.draftedAt })
+      .catch((error: unknown) => {
+        unsent.current = true;
+        showError(error);
+      });
   }
 
   const sendOnLeaving = useEffectEvent(sendDraft);

@@ -44,17 +44,21 @@ function OpenLesson({ row }: { row: VideoRow }): ReactElement {
   );
 }
 
-function Bookmark({ row: { lesson, saved } }: { row: VideoRow }): ReactElement {
+function Bookmark({ row: { lesson, saved, progress } }: { row: VideoRow }): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useSession();
   const showError = useShowError();
+
+  function toggle(): void {
+    const bookmark = { kind: 'bookmark', lessonId: lesson.id, saved: !saved } as const;
+    outbox.add(bookmark, { after: progress?.savedChangedAt }).catch(showError);
+  }
+
   return (
     <IconButton
       icon={saved ? 'bookmark' : 'bookmark-outline'}
       label={t(saved ? 'videos.unsave' : 'videos.save')}
-      onPress={() =>
-        outbox.add({ kind: 'bookmark', lessonId: lesson.id, saved: !saved }).catch(showError)
-      }
+      onPress={toggle}
     />
   );
 }

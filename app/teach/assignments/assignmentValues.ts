@@ -1,8 +1,8 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
 
-import { OPTION_LETTERS } from '@/domain/choices';
 import { type AudioChoice, audioChoiceSchema } from '@/components/form';
+import { OPTION_LETTERS } from '@/domain/choices';
 import { addDays } from '@/domain/classTime';
 import { promptSchema, studyAssignmentSchema } from '@/domain/documents/study';
 import type { Day } from '@/domain/fields';
