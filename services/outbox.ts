@@ -14,6 +14,8 @@ import type { ReportError } from './types';
 
 const FIRST_BACK_OFF_MS = 2000;
 const LONGEST_BACK_OFF_MS = 60_000;
+/** Lets a slow phone draw an action's feedback before it works on the call. */
+const SHORTEST_WAIT_MS = 150;
 const LONGEST_WAIT_MS = 30_000;
 
 type OutboxParts = {
@@ -68,8 +70,7 @@ export class Outbox {
 
     this.state.setState(({ entries }) => ({ entries: [...entries, entry] }));
     if (!canWait) this.stopTimer();
-    // Even an urgent action goes on a timer, so that its feedback is drawn first.
-    this.sendIn(canWait ? LONGEST_WAIT_MS : 0);
+    this.sendIn(canWait ? LONGEST_WAIT_MS : SHORTEST_WAIT_MS);
     return action;
   }
 

@@ -45,7 +45,7 @@ test("a refresh that cancels the outbox's fetch settles the action in its place"
   await outbox.sendNow();
   fetch.mockImplementationOnce(never);
   await outbox.add(bookmark('numbers'));
-  await jest.advanceTimersByTimeAsync(100);
+  await jest.advanceTimersByTimeAsync(1000);
 
   await queryClient.refetchQueries();
   await jest.advanceTimersByTimeAsync(100);
