@@ -1,17 +1,25 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACE, tint } from '@/constants/theme';
-import { useCoins } from '@/hooks/useOutbox';
+import { type Coins, useCoins } from '@/hooks/useOutbox';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Icon, Illustration, Row, Text } from './ui';
 
 /** The balance, with pending coins beside it. `compact` adds them in and marks that with a clock. */
 export function CoinCounter({ compact }: { compact?: boolean }): ReactElement {
+  // The answer that earned the coins is marked first.
+  return <Balance {...useDeferredValue(useCoins())} compact={compact} />;
+}
+
+const Balance = memo(function Balance({
+  confirmed,
+  pending,
+  compact,
+}: Coins & { compact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { confirmed, pending } = useCoins();
   const balanceText = t('common.coins', { count: confirmed });
   const pendingText = t('common.pending', { coins: pending });
   return (
@@ -33,7 +41,7 @@ export function CoinCounter({ compact }: { compact?: boolean }): ReactElement {
       )}
     </Row>
   );
-}
+});
 
 /** What something earns, or has earned. */
 export function CoinReward({ coins }: { coins: number }): ReactElement {

@@ -1,11 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Circle, type CircleProps, Svg } from 'react-native-svg';
+import { Circle, Svg } from 'react-native-svg';
 
 import { DURATION } from '@/constants/motion';
 import type { Tone } from '@/constants/theme';
-import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Text } from './Text';
@@ -35,25 +34,6 @@ export function ProgressRing({
     strokeWidth: stroke,
     fill: 'none',
   };
-  const drawn = useAfterFirstDraw();
-
-  return (
-    <View style={[styles.ring, { width: diameter, height: diameter, padding: stroke }]}>
-      <View aria-hidden style={styles.drawing}>
-        <Svg width={diameter} height={diameter}>
-          <Circle {...circle} stroke={theme.line} />
-          {drawn && fraction > 0 && <Arc {...circle} stroke={theme[tone]} fraction={fraction} />}
-        </Svg>
-      </View>
-      <Text variant={text} maxFontSizeMultiplier={1} numberOfLines={1} adjustsFontSizeToFit>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
-/** Grows from nothing. */
-function Arc({ fraction, ...circle }: CircleProps & { r: number; fraction: number }): ReactElement {
   const length = 2 * Math.PI * circle.r;
   const shown = useSharedValue(0);
   const arc = useAnimatedProps(() => ({ strokeDashoffset: length * (1 - shown.get()) }));
@@ -63,12 +43,25 @@ function Arc({ fraction, ...circle }: CircleProps & { r: number; fraction: numbe
   }, [fraction, shown]);
 
   return (
-    <AnimatedCircle
-      {...circle}
-      strokeLinecap="round"
-      strokeDasharray={length}
-      animatedProps={arc}
-    />
+    <View style={[styles.ring, { width: diameter, height: diameter, padding: stroke }]}>
+      <View aria-hidden style={styles.drawing}>
+        <Svg width={diameter} height={diameter}>
+          <Circle {...circle} stroke={theme.line} />
+          {fraction > 0 && (
+            <AnimatedCircle
+              {...circle}
+              stroke={theme[tone]}
+              strokeLinecap="round"
+              strokeDasharray={length}
+              animatedProps={arc}
+            />
+          )}
+        </Svg>
+      </View>
+      <Text variant={text} maxFontSizeMultiplier={1} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </View>
   );
 }
 

@@ -4,18 +4,13 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 
 import { CoinReward } from '@/components/Coins';
 import { SIZE, SPACE } from '@/constants/theme';
-import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 
 import { useReveal } from './useReveal';
 
 const RISE = 220;
 
 /** Rises to the header's coin counter and melts into it. */
-export function FloatingCoins({ coins }: { coins: number }): ReactElement | null {
-  return useAfterFirstDraw() ? <Rising coins={coins} /> : null;
-}
-
-function Rising({ coins }: { coins: number }): ReactElement {
+export function FloatingCoins({ coins }: { coins: number }): ReactElement {
   const reveal = useReveal();
   const rising = useAnimatedStyle(() => ({
     opacity: interpolate(reveal.get(), [0, 0.9, 1], [1, 1, 0]),
