@@ -1,12 +1,14 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CoinReward } from '@/components/Coins';
 import { Badge, Card, Column, ProgressRing, Row, Text } from '@/components/ui';
 import { useServices } from '@/contexts/services';
 import { isPass } from '@/domain/clips/progress';
 import { COINS_FOR_PRACTICE, PRACTICE_PASS_PCT } from '@/domain/coins/rewards';
+import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWaitingActions } from '@/hooks/useOutbox';
 
@@ -18,7 +20,13 @@ type Props = {
   summary: string;
 };
 
-export function ScoreCard({ attempt, summary }: Props): ReactElement {
+/** The card holds its place from the first frame, which is left to the answers beneath it. */
+export function ScoreCard(props: Props): ReactElement {
+  const drawn = useAfterFirstDraw();
+  return <Card style={styles.card}>{drawn && <Score {...props} />}</Card>;
+}
+
+function Score({ attempt, summary }: Props): ReactElement {
   const { t } = useTranslation();
   const { reportError } = useServices();
   const passed = isPass(attempt.accuracyPct);
@@ -31,20 +39,18 @@ export function ScoreCard({ attempt, summary }: Props): ReactElement {
   useAnnouncement(`${score}. ${summary}`);
 
   return (
-    <Card>
-      <Column gap="sm" centered>
-        <ProgressRing
-          size="large"
-          tone={passed ? 'right' : 'wrong'}
-          fraction={attempt.accuracyPct / 100}
-          label={score}
-        />
-        <Text variant="strong" centered>
-          {summary}
-        </Text>
-        <Reward {...attempt} />
-      </Column>
-    </Card>
+    <Column gap="sm" centered style={styles.score}>
+      <ProgressRing
+        size="large"
+        tone={passed ? 'right' : 'wrong'}
+        fraction={attempt.accuracyPct / 100}
+        label={score}
+      />
+      <Text variant="strong" centered>
+        {summary}
+      </Text>
+      <Reward {...attempt} />
+    </Column>
   );
 }
 
@@ -67,3 +73,8 @@ function Reward({ actionId, accuracyPct, coins }: SavedAttempt): ReactElement {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { minHeight: 228 },
+  score: { flexGrow: 1, justifyContent: 'center' },
+});

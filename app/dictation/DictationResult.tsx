@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Footer, Scroll, SectionTitle } from '@/components/ui';
 import { useAfterFirstDraw } from '@/hooks/useAfterFirstDraw';
-import { useClipPlayer } from '@/hooks/useClipPlayer';
 
-import { PlayerCard } from '../clips/PlayerCard';
+import { ListenAgain } from '../clips/ListenAgain';
 import { ResultButtons } from '../clips/ResultButtons';
 import { ScoreCard } from '../clips/ScoreCard';
 import { AttemptsRow } from './AttemptsRow';
@@ -13,14 +12,13 @@ import type { CheckedDictation } from './DictationExercise';
 import type { DictationClip } from './useDictationClips';
 import { WordDiff } from './WordDiff';
 
-const WORDS_IN_VIEW = 24;
+const WORDS_IN_VIEW = 16;
 
 type Props = CheckedDictation & { clip: DictationClip; onRetry: () => void };
 
 export function DictationResult({ clip, attempt, grade, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
-  const player = useClipPlayer();
-  // The score and the first screenful of words are drawn first, and the rest just after.
+  // The words in view are drawn first, and the rest in the next frame.
   const whole = useAfterFirstDraw();
   const words = t('dictation.inWords', { count: grade.wordCount });
   return (
@@ -34,14 +32,14 @@ export function DictationResult({ clip, attempt, grade, onRetry }: Props): React
         <Card padding="md">
           <WordDiff words={whole ? grade.words : grade.words.slice(0, WORDS_IN_VIEW)} />
         </Card>
-        {whole && (
-          <PlayerCard player={player} source={clip.item.audioUrl} title={t('clips.listenAgain')} />
-        )}
+        {whole && <ListenAgain audioUrl={clip.item.audioUrl} />}
         {whole && clip.attempts.length > 1 && <AttemptsRow clip={clip} />}
       </Scroll>
-      <Footer>
-        <ResultButtons nextId={clip.nextId} onRetry={onRetry} />
-      </Footer>
+      {whole && (
+        <Footer>
+          <ResultButtons nextId={clip.nextId} onRetry={onRetry} />
+        </Footer>
+      )}
     </>
   );
 }

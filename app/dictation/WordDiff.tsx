@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +10,9 @@ import { type LetterRun, nearMiss } from '@/domain/dictation/nearMiss';
 import { withoutOuterMarks } from '@/domain/typed-text/splitWords';
 import { themedStyles } from '@/hooks/useTheme';
 
+// `t` is handed down: `useTranslation` is too slow to mount once for each word.
+type WordProps = { text: string; t: TFunction };
+
 /** The transcript as written. Each kind of mistake has its own line style and a note beneath. */
 export const WordDiff = memo(function WordDiff({ words }: { words: MarkedWord[] }): ReactElement {
   const { t } = useTranslation();
@@ -18,9 +22,9 @@ export const WordDiff = memo(function WordDiff({ words }: { words: MarkedWord[] 
     <View style={styles.words}>
       {words.map((word, index) => {
         if (word.mark === 'wrong')
-          return <WrongWord key={index} text={word.text} typed={word.typed} />;
-        if (word.mark === 'missing') return <MissingWord key={index} text={word.text} />;
-        if (word.mark === 'extra') return <ExtraWord key={index} text={word.text} />;
+          return <WrongWord key={index} text={word.text} typed={word.typed} t={t} />;
+        if (word.mark === 'missing') return <MissingWord key={index} text={word.text} t={t} />;
+        if (word.mark === 'extra') return <ExtraWord key={index} text={word.text} t={t} />;
         return (
           <Text
             key={index}
@@ -40,8 +44,7 @@ function spelledOut(word: string): string {
   return Array.from(withoutOuterMarks(word)).join(' ');
 }
 
-function WrongWord({ text, typed }: { text: string; typed: string }): ReactElement {
-  const { t } = useTranslation();
+function WrongWord({ text, typed, t }: WordProps & { typed: string }): ReactElement {
   const styles = useStyles();
   const letters = nearMiss(text, typed);
   const verdict = letters
@@ -81,8 +84,7 @@ function Letters({
   );
 }
 
-function MissingWord({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
+function MissingWord({ text, t }: WordProps): ReactElement {
   const styles = useStyles();
   const note = t('dictation.marks.missing');
   return (
@@ -95,8 +97,7 @@ function MissingWord({ text }: { text: string }): ReactElement {
   );
 }
 
-function ExtraWord({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
+function ExtraWord({ text, t }: WordProps): ReactElement {
   const styles = useStyles();
   const note = t('dictation.marks.extra');
   return (

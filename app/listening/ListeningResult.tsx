@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Scroll } from '@/components/ui';
-import { useClipPlayer } from '@/hooks/useClipPlayer';
 
 import { ClipHeader } from '../clips/ClipHeader';
-import { PlayerCard } from '../clips/PlayerCard';
+import { ListenAgain } from '../clips/ListenAgain';
 import { ResultButtons } from '../clips/ResultButtons';
 import { ScoreCard } from '../clips/ScoreCard';
 import type { CheckedListening } from './ListeningExercise';
@@ -23,7 +22,6 @@ export function ListeningResult({
   onRetry,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const player = useClipPlayer();
   return (
     <Screen
       header={<ClipHeader title={t('listening.title')} clip={clip} />}
@@ -34,7 +32,7 @@ export function ListeningResult({
           attempt={attempt}
           summary={t('listening.score', { correct: correctCount, total: questions.length })}
         />
-        <PlayerCard player={player} source={clip.item.audioUrl} title={t('clips.listenAgain')} />
+        <ListenAgain audioUrl={clip.item.audioUrl} />
         <Questions questions={questions} answers={answers} />
       </Scroll>
     </Screen>
