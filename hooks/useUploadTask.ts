@@ -1,12 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useSession } from '@/contexts/session';
 import type { MediaKind } from '@/services/errors';
-import type { MediaSource } from '@/services/media';
+import { isLink, type MediaSource } from '@/services/media';
 
 import { useShowError } from './useErrors';
+import type { SavedFiles } from './useSavedFiles';
 import { useSavingForm } from './useSavingForm';
 import { type Task, type TaskOptions, useTask } from './useTask';
+import { showToast } from './useToast';
 
 /** Gives the path for a document, uploading the source first if it is still on the phone. */
 export type PathFor = (source: MediaSource, kind: MediaKind) => Promise<string>;
@@ -14,19 +17,27 @@ export type PathFor = (source: MediaSource, kind: MediaKind) => Promise<string>;
 export type Upload = { progress: number | null; cancel: () => void };
 
 type UploadTaskOptions<Result> = Omit<TaskOptions<Result>, 'onError'> & {
-  /** The document's files until now. Those that the save does not pass to `pathFor` are removed. */
-  formerPaths?: (string | null | undefined)[];
+  /** Those that the save does not pass to `pathFor` are removed. */
+  savedFiles?: SavedFiles;
 };
 
-/** Saves a form that has files. A retry does not upload the same file again. */
+/** Its message is for the person. */
+class ChangedElsewhereError extends Error {}
+
+/**
+ * Saves a form that has files. A retry does not upload the same file again. It never saves back a
+ * file that another device has removed, and stops once before it drops one that was added there.
+ */
 export function useUploadTask<Input, Result = void>(
   save: (input: Input, pathFor: PathFor) => Promise<Result>,
-  { formerPaths = [], ...options }: UploadTaskOptions<Result> = {},
+  { savedFiles, ...options }: UploadTaskOptions<Result> = {},
 ): Task<Input> & Upload {
-  const { media } = useSession();
+  const { t } = useTranslation();
+  const { media, queryClient } = useSession();
   const showError = useShowError();
   const [progress, setProgress] = useState<number | null>(null);
   const pathsByUri = useRef(new Map<string, string>());
+  const seenPaths = useRef(new Set(savedFiles?.paths));
   const attempt = useRef<AbortController | null>(null);
 
   useEffect(() => () => attempt.current?.abort(), []);
@@ -34,10 +45,14 @@ export function useUploadTask<Input, Result = void>(
   async function work(input: Input): Promise<Result> {
     attempt.current = new AbortController();
     const { signal } = attempt.current;
-    const used = new Set<string | null | undefined>();
+    const formerPaths = await fetchFormerPaths();
+    const used = new Set<string | null>();
 
     async function pathFor(source: MediaSource, kind: MediaKind): Promise<string> {
+      const isGone = typeof source === 'string' && !isLink(source) && !formerPaths.includes(source);
+      if (isGone) throw new ChangedElsewhereError(t('errors.changedElsewhere'));
       const path = await uploadOnce(source, kind, signal);
+      seenPaths.current.add(path);
       used.add(path);
       return path;
     }
@@ -48,6 +63,15 @@ export function useUploadTask<Input, Result = void>(
     );
     pathsByUri.current.clear();
     return result;
+  }
+
+  async function fetchFormerPaths(): Promise<(string | null)[]> {
+    const paths = savedFiles ? await savedFiles.fetchPaths() : [];
+    if (!paths) throw new ChangedElsewhereError(t('errors.refused.notFound'));
+    const unseen = paths.filter((path) => path && !seenPaths.current.has(path));
+    for (const path of unseen) seenPaths.current.add(path);
+    if (unseen.length > 0) throw new ChangedElsewhereError(t('errors.changedElsewhere'));
+    return paths;
   }
 
   async function uploadOnce(
@@ -67,7 +91,11 @@ export function useUploadTask<Input, Result = void>(
   }
 
   function onError(error: unknown): void {
-    if (!attempt.current?.signal.aborted) showError(error);
+    if (attempt.current?.signal.aborted) return;
+    if (!(error instanceof ChangedElsewhereError)) return showError(error);
+    showToast(error.message, 'wrong');
+    for (const name of options.changes ?? [])
+      void queryClient.invalidateQueries({ queryKey: [name] });
   }
 
   const task = useTask(work, { ...options, onError });

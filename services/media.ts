@@ -8,6 +8,10 @@ import type { LocalFile, Services, UploadOptions } from './types';
 /** A document's media path, or a file chosen in a form and not uploaded yet. */
 export type MediaSource = string | LocalFile;
 
+export function isLink(path: string): boolean {
+  return path.startsWith('https://');
+}
+
 export function checkFile(file: LocalFile, kind: MediaKind): void {
   if (!file.mimeType.startsWith(`${kind}/`)) throw new UnfitFileError(kind, 'wrongType');
   if (file.bytes > LIMITS.uploadBytes[kind]) throw new UnfitFileError(kind, 'tooLarge');
@@ -25,7 +29,7 @@ export class Media {
   /** An address to stream from. */
   async streamUrl(path: string): Promise<string> {
     requireConnection();
-    if (path.startsWith('https://')) return path;
+    if (isLink(path)) return path;
     return withPatience(this.services.mediaStore.getUrl(path));
   }
 

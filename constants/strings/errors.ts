@@ -4,6 +4,8 @@ const en = {
   noConnection: 'No connection. Check your signal and try again.',
   unexpected: 'Something went wrong. Please try again.',
   storageFull: 'Your phone is out of space, so this was not saved. Free some space and try again.',
+  changedElsewhere:
+    'Not saved: a file here was changed on another device. Go back to keep that change, or choose a file and save again.',
   tooLarge: 'That file is too large. The limit is {{megabytes}} MB.',
   wrongType: {
     image: 'That file is not a picture.',
@@ -45,6 +47,8 @@ const tr: typeof en = {
   noConnection: 'Bağlantı yok. İnternetini kontrol edip tekrar dene.',
   unexpected: 'Bir şeyler ters gitti. Lütfen tekrar dene.',
   storageFull: 'Telefonunda yer kalmadığı için kaydedilemedi. Yer açıp tekrar dene.',
+  changedElsewhere:
+    'Kaydedilmedi: buradaki bir dosya başka bir cihazda değişmiş. O değişiklik kalsın istiyorsan geri dön ya da bir dosya seçip yeniden kaydet.',
   tooLarge: 'Bu dosya çok büyük. Sınır {{megabytes}} MB.',
   wrongType: {
     image: 'Bu dosya bir resim değil.',

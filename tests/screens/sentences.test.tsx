@@ -1,12 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { MEGABYTE } from '@/domain/limits';
+import { hideToast } from '@/hooks/useToast';
 import { Database } from '@/services/database';
 import { NoConnectionError } from '@/services/errors';
 
 import { wrongAnswer } from '../fixtures/actions';
-import { aClass, aLearner, aSentence, read, readWhere } from '../support';
+import { aClass, aLearner, aMusicTrack, aSentence, read, readWhere, save } from '../support';
 import { audio, fill, press, renderApp } from '../support/phone';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -166,4 +167,68 @@ test('a form takes no typing while its file goes up', async () => {
   await press('Save');
 
   await waitFor(() => expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true));
+});
+
+test.each([
+  ['replaced', 'old', 'new'],
+  ['removed', 'old', null],
+  ['added', null, 'new'],
+])('an open editor does not undo a picture %s on another device', async (_, before, after) => {
+  const schoolClass = await aClass();
+  const pathOf = (file) => file && `${schoolClass.teacher.id}/${file}`;
+  const sentence = await aSentence(schoolClass, { imageUrl: pathOf(before) });
+  await openAsTeacher(schoolClass, /Sentences/);
+  await press(/I drink tea/);
+  await fill('Book page', '7');
+  await save('sentences', { ...sentence, imageUrl: pathOf(after) });
+
+  await press('Save');
+
+  await screen.findByText(/changed on another device/);
+  expect((await read('sentences', sentence.id)).imageUrl).toBe(pathOf(after));
+});
+
+test('a second try does not save back a picture that is gone either', async () => {
+  const schoolClass = await aClass();
+  const sentence = await aSentence(schoolClass, { imageUrl: `${schoolClass.teacher.id}/old` });
+  await openAsTeacher(schoolClass, /Sentences/);
+  await press(/I drink tea/);
+  await save('sentences', { ...sentence, imageUrl: `${schoolClass.teacher.id}/new` });
+  await press('Save');
+  await screen.findByText(/changed on another device/);
+  await act(hideToast);
+
+  await press('Save');
+
+  expect(await screen.findByText(/changed on another device/)).toBeOnTheScreen();
+});
+
+test('after a refusal for a file that is gone, what was typed can still be saved', async () => {
+  const schoolClass = await aClass();
+  const sentence = await aSentence(schoolClass, { imageUrl: `${schoolClass.teacher.id}/old` });
+  await openAsTeacher(schoolClass, /Sentences/);
+  await press(/I drink tea/);
+  await fill('Book page', '7');
+  await save('sentences', { ...sentence, imageUrl: `${schoolClass.teacher.id}/new` });
+  await press('Save');
+  await screen.findByText(/changed on another device/);
+
+  await press(/^Remove/);
+  await press('Save');
+
+  await screen.findByText('Saved');
+  expect(await read('sentences', sentence.id)).toMatchObject({ page: 7, imageUrl: null });
+});
+
+test('an open editor does not bring back a deleted track without its audio', async () => {
+  const { teacher } = await aClass();
+  const track = await aMusicTrack(teacher);
+  await openAsTeacher({ teacher }, /Music/);
+  await press('Edit: Morning walk');
+  await save('musicTracks', { ...track, deleted: true });
+
+  await press('Save');
+
+  await screen.findByText('It is no longer there.');
+  expect((await read('musicTracks', track.id)).deleted).toBe(true);
 });

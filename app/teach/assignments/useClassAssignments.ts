@@ -11,6 +11,7 @@ import { derived, type Loadable } from '@/hooks/loadable';
 import { useClassLearners } from '@/hooks/useClassLearners';
 import { useFetched } from '@/hooks/useFetched';
 import { useMirror } from '@/hooks/useMirror';
+import type { Database } from '@/services/database';
 
 export type SavedAssignment = StudyAssignment & { questions: Question[] };
 
@@ -53,12 +54,19 @@ export function useClassResults(assignment: StudyAssignment): Loadable<ClassResu
   return derived([roster, submissions], results);
 }
 
+export async function fetchAudioPaths(
+  database: Database,
+  assignment: StudyAssignment,
+): Promise<(string | null)[]> {
+  return audioPathsOf(await database.list('questions', belongingTo(assignment)));
+}
+
 export function useDeleteAssignment(assignment: StudyAssignment): () => Promise<void> {
   const { database, callServer, media } = useSession();
   return async () => {
     // Read first: the questions, which alone name the audio files, go with the assignment.
-    const questions = await database.list('questions', belongingTo(assignment));
+    const paths = await fetchAudioPaths(database, assignment);
     await callServer('deleteAssignment', { assignmentId: assignment.id });
-    media.discard(audioPathsOf(questions));
+    media.discard(paths);
   };
 }

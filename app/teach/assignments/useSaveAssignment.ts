@@ -9,7 +9,7 @@ import { type PathFor, type Upload, useUploadTask } from '@/hooks/useUploadTask'
 import { newId } from '@/services/newId';
 
 import { type AssignmentValues, keyOf, type QuestionValues } from './assignmentValues';
-import type { SavedAssignment } from './useClassAssignments';
+import { fetchAudioPaths, type SavedAssignment } from './useClassAssignments';
 
 async function withAudioUploaded(
   question: QuestionValues,
@@ -30,7 +30,7 @@ export function useSaveAssignment(
   saved: SavedAssignment | undefined,
   onDone: () => void,
 ): Task<AssignmentValues> & Upload {
-  const { callServer } = useSession();
+  const { callServer, database } = useSession();
   const classId = useClass().id;
   const [id] = useState(() => saved?.id ?? newId());
 
@@ -44,7 +44,10 @@ export function useSaveAssignment(
 
   return useUploadTask(save, {
     changes: ['studyAssignments'],
-    formerPaths: audioPathsOf(saved?.questions ?? []),
+    savedFiles: saved && {
+      paths: audioPathsOf(saved.questions),
+      fetchPaths: () => fetchAudioPaths(database, saved),
+    },
     onDone,
   });
 }

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { SaveButton } from '@/components/form';
 import { Column, Header, Screen, Scroll } from '@/components/ui';
-import type { Clip, PracticeResult } from '@/domain/documents/practice';
+import type { DocumentOf } from '@/domain/collections';
+import type { ClipCollection, PracticeResult } from '@/domain/documents/practice';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 
 import { DeleteClipButton } from './DeleteClipButton';
@@ -13,7 +14,7 @@ import { type ClipFields, useSaveClip, type WriteClip } from './useSaveClip';
 
 type Props<Input extends FieldValues, Fields> = {
   kind: PracticeResult['kind'];
-  saved: Clip | null;
+  saved: DocumentOf<ClipCollection> | null;
   form: UseFormReturn<Input, unknown, Fields>;
   write: WriteClip<Fields>;
   offersDelete?: boolean;

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { AudioChoice } from '@/components/form';
 import { useSession } from '@/contexts/session';
+import type { DocumentOf } from '@/domain/collections';
 import type { Clip, ClipCollection } from '@/domain/documents/practice';
 import type { Level } from '@/domain/fields';
+import { useSavedFiles } from '@/hooks/useSavedFiles';
 import type { Task } from '@/hooks/useTask';
 import { showToast } from '@/hooks/useToast';
 import { type Upload, useUploadTask } from '@/hooks/useUploadTask';
@@ -18,7 +20,7 @@ export type WriteClip<Fields> = (clip: Clip, fields: Fields) => Promise<void>;
 type Options<Fields> = {
   collection: ClipCollection;
   /** Null for a new clip. */
-  saved: Clip | null;
+  saved: DocumentOf<ClipCollection> | null;
   write: WriteClip<Fields>;
   onDone: () => void;
 };
@@ -37,6 +39,7 @@ export function useSaveClip<Fields extends ClipFields>({
   const { t } = useTranslation();
   const ownerId = useSession().uid;
   const [id] = useState(() => saved?.id ?? newId());
+  const savedFiles = useSavedFiles(collection, saved, ({ audioUrl }) => [audioUrl]);
 
   return useUploadTask(
     async (fields: Fields, pathFor) => {
@@ -53,6 +56,6 @@ export function useSaveClip<Fields extends ClipFields>({
       await write(clip, fields);
       showToast(t('common.saved'));
     },
-    { changes: [collection], formerPaths: [saved?.audioUrl], onDone },
+    { changes: [collection], savedFiles, onDone },
   );
 }

@@ -8,6 +8,7 @@ import { useClass } from '@/contexts/classes';
 import { useSession } from '@/contexts/session';
 import { type Lesson, TOPICS } from '@/domain/documents/videos';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSavedFiles } from '@/hooks/useSavedFiles';
 import { showToast } from '@/hooks/useToast';
 import { type PathFor, useUploadTask } from '@/hooks/useUploadTask';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -51,7 +52,7 @@ export function LessonForm({ lesson }: { lesson: Lesson | undefined }): ReactEle
 
   const save = useUploadTask(store, {
     changes: ['lessons'],
-    formerPaths: [lesson?.videoUrl, lesson?.thumbUrl],
+    savedFiles: useSavedFiles('lessons', lesson, ({ videoUrl, thumbUrl }) => [videoUrl, thumbUrl]),
     onDone: () => {
       showToast(t('common.saved'));
       leave();

@@ -7,7 +7,7 @@ import { formatDuration } from '@/domain/duration';
 import { LIMITS, MEGABYTE } from '@/domain/limits';
 import { useOnline } from '@/hooks/useOnline';
 import { useTask } from '@/hooks/useTask';
-import type { MediaSource } from '@/services/media';
+import { isLink, type MediaSource } from '@/services/media';
 import { pickVideo } from '@/services/pickers';
 
 import type { LessonValues } from './lessonValues';
@@ -101,7 +101,7 @@ function ChosenVideo({ source, durationSec }: LessonValues['video']): ReactEleme
 
   function name(): string {
     if (typeof source !== 'string') return source.name;
-    return source.startsWith('https://') ? source : t('lessonEditor.video.uploaded');
+    return isLink(source) ? source : t('lessonEditor.video.uploaded');
   }
 
   return (

@@ -12,6 +12,7 @@ import type { User } from '@/domain/documents/people';
 import { suggestedSendDay } from '@/domain/motivation/schedule';
 import { useClock } from '@/hooks/useClock';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSavedFiles } from '@/hooks/useSavedFiles';
 import { showToast } from '@/hooks/useToast';
 import { type PathFor, useUploadTask } from '@/hooks/useUploadTask';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -50,7 +51,7 @@ export function MessageForm({ message, learners }: Props): ReactElement {
 
   const save = useUploadTask(schedule, {
     changes: ['motivationMessages'],
-    formerPaths: [message?.audioUrl],
+    savedFiles: useSavedFiles('motivationMessages', message, ({ audioUrl }) => [audioUrl]),
     onDone: () => {
       showToast(t('common.saved'));
       leave();

@@ -9,6 +9,7 @@ import { useSession } from '@/contexts/session';
 import { type MusicTrack, musicTrackSchema } from '@/domain/documents/wordGame';
 import { LIMITS, MEGABYTE } from '@/domain/limits';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSavedFiles } from '@/hooks/useSavedFiles';
 import { showToast } from '@/hooks/useToast';
 import { type PathFor, useUploadTask } from '@/hooks/useUploadTask';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -48,7 +49,7 @@ export function TrackEditor({ track }: { track?: MusicTrack }): ReactElement {
   }
   const save = useUploadTask(saveTrack, {
     changes: ['musicTracks'],
-    formerPaths: [track?.url],
+    savedFiles: useSavedFiles('musicTracks', track, ({ url }) => [url]),
     onDone: leave,
   });
 

@@ -10,6 +10,7 @@ import type { Sentence } from '@/domain/documents/wordGame';
 import { LIMITS } from '@/domain/limits';
 import { editSentence, newSentence } from '@/domain/sentences/editSentence';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSavedFiles } from '@/hooks/useSavedFiles';
 import { showToast } from '@/hooks/useToast';
 import { type PathFor, useUploadTask } from '@/hooks/useUploadTask';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -47,7 +48,7 @@ export function SentenceEditor({ sentence, page, classIsFull }: Props): ReactEle
   }
   const save = useUploadTask(saveSentence, {
     changes: ['sentences'],
-    formerPaths: [sentence?.imageUrl],
+    savedFiles: useSavedFiles('sentences', sentence, ({ imageUrl }) => [imageUrl]),
     onDone: leave,
   });
 
