@@ -28,7 +28,7 @@ export function LessonLibraryScreen({ navigation }: ScreenProps<'LessonLibrary'>
   const videos = useClassVideos();
   const [typed, setTyped] = useState('');
   const matches = searchFor(typed);
-  const hasLessons = videos.data?.lessons.length !== 0;
+  const hasLessons = Boolean(videos.data?.lessons.length);
   const empty = hasLessons ? (
     <EmptyState title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
   ) : (

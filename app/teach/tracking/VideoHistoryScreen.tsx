@@ -48,6 +48,7 @@ export function VideoHistoryScreen({ route }: ScreenProps<'VideoHistory'>): Reac
             icon="share-outline"
             label={t('tracking.export.share')}
             busy={share.busy}
+            disabled={rows.length === 0}
             onPress={share.run}
           />
         </Header>
