@@ -1,4 +1,4 @@
-import { limit, type QueryConstraint, where } from 'firebase/firestore';
+import { limit, orderBy, type QueryConstraint, where } from 'firebase/firestore';
 
 import { MOST_UNREAD_THREADS } from '@/domain/chat/staffThreads';
 import type { User } from '@/domain/documents/people';
@@ -10,8 +10,14 @@ export function threadsOf({ id, role }: Viewer): QueryConstraint {
   return where(role === 'teacher' ? 'teacherId' : 'learnerId', '==', id);
 }
 
-/** A learner has only a few threads. Staff have hundreds, so they follow the unread ones. */
+/** A learner has only a few threads. Staff have hundreds, so they follow the newest unread. */
 export function followedThreadsOf(viewer: Viewer): QueryConstraint[] {
   if (viewer.role === 'learner') return [threadsOf(viewer)];
-  return [threadsOf(viewer), where('staffUnread', '>', 0), limit(MOST_UNREAD_THREADS)];
+  return [
+    threadsOf(viewer),
+    where('staffUnread', '>', 0),
+    orderBy('lastMessageAt', 'desc'),
+    orderBy('staffUnread', 'desc'),
+    limit(MOST_UNREAD_THREADS),
+  ];
 }

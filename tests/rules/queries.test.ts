@@ -15,6 +15,7 @@ const teacherId = 'teacher';
 const CHANGES = { updatedAt: 'asc' };
 const ALL_TIME = { coins: 'desc', reachedAt: 'asc' };
 const THIS_WEEK = { weekCoins: 'desc', weekReachedAt: 'asc' };
+const NEWEST_UNREAD = { lastMessageAt: 'desc', staffUnread: 'desc' };
 
 /** The app's queries: who asks, the collection, its equality filters, and its order or range. */
 const QUERIES = [
@@ -68,11 +69,11 @@ const QUERIES = [
   ['teacher', 'motivationDeliveries', { teacherId, messageId: 'sample' }],
   ['teacher', 'motivationDeliveries', { teacherId, messageId: 'sample', played: true }],
   ['teacher', 'threads', { teacherId }, { lastMessageAt: 'desc' }],
-  ['teacher', 'threads', { teacherId }, { staffUnread: 'asc' }],
+  ['teacher', 'threads', { teacherId }, NEWEST_UNREAD],
   ['teacher', 'leaderboard', { classId }, ALL_TIME],
   ['teacher', 'leaderboard', { classId, week: '2026-01-05' }, THIS_WEEK],
   ['support', 'threads', { kind: 'support' }, { lastMessageAt: 'desc' }],
-  ['support', 'threads', { kind: 'support' }, { staffUnread: 'asc' }],
+  ['support', 'threads', { kind: 'support' }, NEWEST_UNREAD],
 ].map(([person, name, equal, order = {}]) => {
   const fields = Object.keys({ ...equal, ...order });
   return { person, name, equal, order, fields, title: `${name} by ${fields.join(', ')}` };

@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { newTeacherThread } from '@/domain/chat/newThreads';
+import { MOST_UNREAD_THREADS } from '@/domain/chat/staffThreads';
 import { supportThreadId } from '@/domain/ids';
 
 import { aMessage, messagesIn, threadOf } from '../functions/chat/messages';
-import { aLearner, aWaitingLearner, read } from '../support';
+import { aClass, aLearner, aWaitingLearner, freshId, read, save } from '../support';
 import { fill, press, renderApp } from '../support/phone';
 
 jest.mock('expo-image-picker', () => ({
@@ -35,6 +37,13 @@ async function aLearnerInTheirThread() {
   return { app, learner, threadId: threadOf(learner) };
 }
 
+function aThreadWith(displayName, teacher, fields) {
+  return save('threads', {
+    ...newTeacherThread({ id: freshId(), displayName }, teacher),
+    ...fields,
+  });
+}
+
 test('a learner who waits for a class can write to support', async () => {
   const learner = await aWaitingLearner();
   await renderApp({ as: learner });
@@ -60,6 +69,17 @@ test('a teacher starts a chat with a learner who has never written', async () =>
 
   await screen.findByText(/· Sent/);
   expect(await messagesIn(threadOf(learner))).toMatchObject([{ body: 'Welcome' }]);
+});
+
+test('the newest unread thread is on Home, however many others are unread', async () => {
+  const { teacher } = await aClass();
+  for (let count = 0; count < MOST_UNREAD_THREADS; count++)
+    await aThreadWith('Mert Kaya', teacher, { staffUnread: 1, lastMessageAt: 1 });
+  await aThreadWith('Ece Demir', teacher, { staffUnread: 2, lastMessageAt: 2 });
+
+  await renderApp({ as: teacher });
+
+  expect(await screen.findByText('Ece Demir')).toBeOnTheScreen();
 });
 
 test('unsent messages outlast a restart, and go in order on reconnect', async () => {
