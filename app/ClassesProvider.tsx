@@ -1,5 +1,5 @@
 import { where } from 'firebase/firestore';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { z } from 'zod/v3';
 
 import { ClassesContext } from '@/contexts/classes';
@@ -25,6 +25,12 @@ export function ClassesProvider({ children }: { children: ReactNode }): ReactEle
 
   const all = classes.data;
   const current = all?.find(({ id }) => id === chosenId) ?? all?.[0] ?? null;
+
+  // Kept as her choice, or a class that is added or renamed could take its place under an open form.
+  useEffect(() => {
+    if (user.role === 'teacher' && current && chosenId === '') choose(current.id);
+  }, [choose, chosenId, current, user.role]);
+
   const timeZone = current?.timeZone ?? DEFAULT_TIME_ZONE;
   const today = useClock((now) => classDay(now, timeZone));
   const value = useMemo(
