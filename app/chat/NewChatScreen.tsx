@@ -1,20 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClassSwitcher } from '@/app/teach/classes/ClassSwitcher';
-import {
-  Avatar,
-  EmptyState,
-  Header,
-  List,
-  ListRow,
-  Loaded,
-  Screen,
-  SearchField,
-} from '@/components/ui';
+import { NoLearners } from '@/app/teach/learners/NoLearners';
+import { SearchableLearners } from '@/app/teach/learners/SearchableLearners';
+import { Avatar, Header, ListRow, Loaded, Screen } from '@/components/ui';
 import { useUser } from '@/contexts/session';
 import { newTeacherThread } from '@/domain/chat/newThreads';
-import { searchFor } from '@/domain/names';
 import { useClassLearners } from '@/hooks/useClassLearners';
 
 import { useOpenThread } from './useThread';
@@ -23,8 +15,6 @@ export function NewChatScreen(): ReactElement {
   const { t } = useTranslation();
   const teacher = useUser();
   const openThread = useOpenThread();
-  const [typed, setTyped] = useState('');
-  const matches = searchFor(typed);
   return (
     <Screen
       header={
@@ -33,11 +23,10 @@ export function NewChatScreen(): ReactElement {
         </Header>
       }
     >
-      <SearchField label={t('chat.searchLearners')} value={typed} onChange={setTyped} />
       <Loaded from={useClassLearners()}>
         {(learners) => (
-          <List
-            items={learners.filter(({ displayName }) => matches(displayName))}
+          <SearchableLearners
+            learners={learners}
             renderRow={(learner) => (
               <ListRow
                 title={learner.displayName}
@@ -45,17 +34,7 @@ export function NewChatScreen(): ReactElement {
                 onPress={() => openThread(newTeacherThread(learner, teacher))}
               />
             )}
-            empty={
-              learners.length > 0 ? (
-                <EmptyState title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
-              ) : (
-                <EmptyState
-                  illustration="learners"
-                  title={t('chat.noLearners')}
-                  hint={t('chat.noLearnersHint')}
-                />
-              )
-            }
+            empty={<NoLearners />}
           />
         )}
       </Loaded>

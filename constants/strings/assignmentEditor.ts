@@ -68,8 +68,6 @@ const en = {
     average: 'Average {{averagePct}}%',
     late: '{{late}} late',
     given: 'Their answer',
-    noLearners: 'No learners in this class yet',
-    noLearnersHint: 'Link them from Learners in the Teach tab.',
   },
 };
 
@@ -143,8 +141,6 @@ const tr: typeof en = {
     average: 'Ortalama %{{averagePct}}',
     late: '{{late}} geç',
     given: 'Cevabı',
-    noLearners: 'Bu sınıfta henüz öğrenci yok',
-    noLearnersHint: 'Yönet sekmesindeki Öğrenciler bölümünden ekleyebilirsin.',
   },
 };
 

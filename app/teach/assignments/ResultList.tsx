@@ -8,7 +8,6 @@ import {
   Badge,
   Card,
   Column,
-  EmptyState,
   List,
   ListRow,
   Loaded,
@@ -20,6 +19,7 @@ import {
 import type { StudyAssignment } from '@/domain/documents/study';
 import type { ClassResults, LearnerResult } from '@/domain/study/classResults';
 
+import { NoLearners } from '../learners/NoLearners';
 import { StatusBadge } from './StatusBadge';
 import { useClassResults } from './useClassAssignments';
 
@@ -38,13 +38,7 @@ export function ResultList({ assignment }: { assignment: StudyAssignment }): Rea
               <LearnerRow learner={learner} onOpen={() => setOpened(learner)} />
             )}
             onRefresh={results.refetch}
-            empty={
-              <EmptyState
-                illustration="learners"
-                title={t('assignmentEditor.results.noLearners')}
-                hint={t('assignmentEditor.results.noLearnersHint')}
-              />
-            }
+            empty={<NoLearners />}
           />
         )}
       </Loaded>

@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Button, EmptyState, ListRow } from '@/components/ui';
+import { Avatar, Button, ListRow } from '@/components/ui';
 import type { User } from '@/domain/documents/people';
 
+import { NoLearners } from './NoLearners';
 import { PageAndLevelSheet } from './PageAndLevelSheet';
 import { SearchableLearners } from './SearchableLearners';
 
-type Props = { learners: User[]; onShowWaiting: () => void };
-
-export function ClassList({ learners, onShowWaiting }: Props): ReactElement {
+export function ClassList({ learners }: { learners: User[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [settingAll, setSettingAll] = useState(false);
@@ -26,14 +25,7 @@ export function ClassList({ learners, onShowWaiting }: Props): ReactElement {
             onPress={() => navigation.navigate('Learner', { learnerId: id })}
           />
         )}
-        empty={
-          <EmptyState
-            illustration="learners"
-            title={t('teach.learners.inClass.empty')}
-            hint={t('teach.learners.inClass.emptyHint')}
-            action={{ label: t('teach.learners.showWaiting'), onPress: onShowWaiting }}
-          />
-        }
+        empty={<NoLearners />}
       />
       {learners.length > 0 && (
         <Button

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,9 +15,9 @@ import { useUnlinkedLearners } from './useUnlinkedLearners';
 const GROUPS = ['inClass', 'waiting', 'dismissed'] as const;
 export type LearnerGroup = (typeof GROUPS)[number];
 
-export function LearnersScreen({ route }: ScreenProps<'Learners'>): ReactElement {
+export function LearnersScreen({ navigation, route }: ScreenProps<'Learners'>): ReactElement {
   const { t } = useTranslation();
-  const [group, setGroup] = useState(route.params?.group ?? 'inClass');
+  const group = route.params?.group ?? 'inClass';
   const groups = {
     inClass: useClassLearners(),
     waiting: useUnlinkedLearners('waiting'),
@@ -37,12 +37,16 @@ export function LearnersScreen({ route }: ScreenProps<'Learners'>): ReactElement
         </Header>
       }
     >
-      <Chips choices={choices} value={group} onChange={setGroup} />
+      <Chips
+        choices={choices}
+        value={group}
+        onChange={(chosen) => navigation.setParams({ group: chosen })}
+      />
       <Column key={group} gap="sm" fill style={styles.group}>
         <Loaded from={groups[group]}>
           {(learners) =>
             group === 'inClass' ? (
-              <ClassList learners={learners} onShowWaiting={() => setGroup('waiting')} />
+              <ClassList learners={learners} />
             ) : (
               <UnlinkedList learners={learners} group={group} />
             )
