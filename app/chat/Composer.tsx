@@ -56,7 +56,12 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
         />
       )}
       <Row style={styles.bar}>
-        <IconButton icon="image-outline" label={t('chat.attachPicture')} onPress={attach.run} />
+        <IconButton
+          icon="image-outline"
+          label={t('chat.attachPicture')}
+          busy={attach.busy}
+          onPress={attach.run}
+        />
         <Input
           multiline
           label={t('chat.message')}
@@ -70,7 +75,7 @@ export function Composer({ threadId }: { threadId: string }): ReactElement {
           icon="arrow-up"
           variant="primary"
           label={t('chat.send')}
-          disabled={excess > 0 || (body === '' && !picture)}
+          disabled={attach.busy || excess > 0 || (body === '' && !picture)}
           onPress={send}
         />
       </Row>
