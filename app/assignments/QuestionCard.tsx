@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AnswerOption } from '@/components/AnswerOption';
+import { WRAPPING_LINE } from '@/components/form';
 import { NO_SPELLING_HELP } from '@/components/noSpellingHelp';
 import { Card, Column, Field, Input, Text } from '@/components/ui';
 import { SIZE } from '@/constants/theme';
@@ -70,15 +71,13 @@ function TypedAnswer({ answer, disabled, onAnswer }: AnswerProps): ReactElement 
   return (
     <Field label={label} hint={hint}>
       <Input
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
         label={label}
         value={answer}
         onChangeText={onAnswer}
         readOnly={disabled}
         maxLength={limit}
         style={styles.typed}
+        {...WRAPPING_LINE}
         {...NO_SPELLING_HELP}
       />
     </Field>

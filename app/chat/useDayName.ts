@@ -8,5 +8,6 @@ import type { Day } from '@/domain/fields';
 export function useDayName(day: Day): string | undefined {
   const { t } = useTranslation();
   const daysAgo = daysBetween(day, useClasses().today);
-  return [t('chat.today'), t('chat.yesterday')][daysAgo];
+  if (daysAgo === 0) return t('chat.today');
+  return daysAgo === 1 ? t('chat.yesterday') : undefined;
 }
