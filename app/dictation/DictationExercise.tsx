@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, FieldError, Footer, Scroll } from '@/components/ui';
 import {
+  dictationDraftKey,
   dictationDraftSchema,
   draftAfterPlay,
   NEW_DRAFT,
@@ -28,7 +29,7 @@ export function DictationExercise({ clip, onChecked }: Props): ReactElement {
   const { t } = useTranslation();
   const { item } = clip;
   const saveAttempt = useSaveAttempt(clip);
-  const [draft, setDraft] = useStored(`dictation/${item.id}`, dictationDraftSchema, NEW_DRAFT);
+  const [draft, setDraft] = useStored(dictationDraftKey(item.id), dictationDraftSchema, NEW_DRAFT);
   const { typed } = draft;
   const plays = playsUsed(draft, item.audioUrl);
   const tooLong = typed.length > LIMITS.typedCharacters;

@@ -16,6 +16,10 @@ export type DictationDraft = z.infer<typeof dictationDraftSchema>;
 
 export const NEW_DRAFT: DictationDraft = { typed: '', plays: 0, audioUrl: null };
 
+export function dictationDraftKey(itemId: string): string {
+  return `dictation/${itemId}`;
+}
+
 /** Plays of a recording that the teacher has since replaced do not count. */
 export function playsUsed(draft: DictationDraft, audioUrl: string): number {
   return draft.audioUrl === audioUrl ? draft.plays : 0;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { readDraft } from '@/app/assignments/phoneDraft';
 import { recentlySeenIds, unfinishedRound } from '@/app/word-game/round/savedRound';
-import { dictationDraftSchema } from '@/domain/dictation/draft';
+import { dictationDraftKey, dictationDraftSchema } from '@/domain/dictation/draft';
 import { loadUnsent } from '@/services/chat/unsentMessages';
 import { loadOutbox } from '@/services/outboxStorage';
 import { openStorage } from '@/services/storage';
@@ -46,10 +46,14 @@ test("an assignment's draft in format 1 opens whole", async () => {
 });
 
 test.each([
-  { typed: 'I like', plays: 2, audioUrl: 'teacher/clip' },
-  { typed: 'I like', plays: 0, audioUrl: null },
-])("a dictation's draft in format 1 opens whole: %j", (stored) => {
-  expect(dictationDraftSchema.parse(stored)).toMatchObject(stored);
+  '{"typed":"I like","plays":2,"audioUrl":"teacher/clip"}',
+  '{"typed":"I like","plays":0,"audioUrl":null}',
+])("a dictation's draft in format 1 opens whole: %s", async (text) => {
+  const storage = await aPhoneHolding('dictation/clip7', text);
+
+  const draft = dictationDraftSchema.parse(storage.read(dictationDraftKey('clip7')));
+
+  expect(draft).toMatchObject(JSON.parse(text));
 });
 
 test('an unfinished round in format 1 opens whole', async () => {
