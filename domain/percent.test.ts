@@ -1,6 +1,6 @@
 import { percentOf } from './percent';
 
-test('23 of 40 is 58', () => {
+test('an exact half rounds up, so 23 of 40 is 58', () => {
   expect(percentOf(23, 40)).toBe(58);
 });
 

@@ -67,11 +67,16 @@ beforeEach(() => {
   File.downloadFileAsync.mockReset().mockImplementation(downloadTenBytes);
 });
 
+test('a file is found after a restart', async () => {
+  const kept = await createCappedMediaCache(100).keep('a', 'url');
+  expect(await createCappedMediaCache(100).find('a')).toBe(kept);
+});
+
 test.each(['uid/clip', 'https://school.test/a?b=c'])(
-  '%s is found after a restart, with its extension',
+  '%s is kept under a name that a player can open',
   async (path) => {
-    await aCacheOf(100, [path]);
-    expect(await createCappedMediaCache(100).find(path)).toMatch(/^\/cache\/media\/\w+\.m4a$/);
+    const kept = await createCappedMediaCache(100).keep(path, 'url');
+    expect(kept).toMatch(/^\/cache\/media\/\w+\.m4a$/);
   },
 );
 

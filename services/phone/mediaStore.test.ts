@@ -28,6 +28,10 @@ function aTaskThatReportsAQuarterThenEnds() {
   return Object.assign(task, { cancel, on });
 }
 
+function aTaskThatNeverEnds() {
+  return Object.assign(new Promise(() => {}), { cancel: jest.fn(), on: jest.fn() });
+}
+
 test('an upload states its type, which the rules check', async () => {
   uploadBytesResumable.mockImplementation(aTaskThatReportsAQuarterThenEnds);
   await store.upload(file, 'uid/clip');
@@ -64,14 +68,23 @@ test('an upload cancelled beforehand sends nothing', async () => {
 
 test('an upload that goes unanswered is given up as a lost connection', async () => {
   jest.useFakeTimers();
-  const task = Object.assign(new Promise(() => {}), { cancel: jest.fn(), on: jest.fn() });
-  uploadBytesResumable.mockReturnValue(task);
+  uploadBytesResumable.mockReturnValue(aTaskThatNeverEnds());
   const failed = jest.fn();
 
   store.upload(file, 'uid/clip').catch(failed);
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(failed).toHaveBeenCalledWith(expect.any(NoConnectionError));
+});
+
+test('an upload that is given up stops sending', async () => {
+  jest.useFakeTimers();
+  const task = aTaskThatNeverEnds();
+  uploadBytesResumable.mockReturnValue(task);
+
+  store.upload(file, 'uid/clip').catch(jest.fn());
+  await jest.advanceTimersByTimeAsync(120_000);
+
   expect(task.cancel).toHaveBeenCalled();
 });
 
