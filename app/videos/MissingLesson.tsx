@@ -20,5 +20,7 @@ export function MissingLesson({ lessonId, videos }: Props): ReactElement {
     catchUp(session, 'lessons', { classId }).then(() => null),
   );
   const from = videos.data ? check : videos;
-  return <MissingScreen title={t('videos.lesson')} from={from} gone={t('videos.gone')} />;
+  return (
+    <MissingScreen id={lessonId} title={t('videos.lesson')} from={from} gone={t('videos.gone')} />
+  );
 }

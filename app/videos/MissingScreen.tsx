@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Header, Loaded, Screen, Scroll } from '@/components/ui';
 import type { Loadable } from '@/hooks/loadable';
+import { useLeaveScreensAbout } from '@/hooks/useLeaveScreensAbout';
 
-type Props = { title: string; from: Loadable<unknown>; gone: string };
+type Props = { id: string; title: string; from: Loadable<unknown>; gone: string };
 
 /** Stands in for a screen whose subject is still loading, failed to load, or is gone. */
-export function MissingScreen({ title, from, gone }: Props): ReactElement {
+export function MissingScreen({ id, title, from, gone }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const goBack = { label: t('videos.goBack'), onPress: () => navigation.goBack() };
+  const goBack = { label: t('videos.goBack'), onPress: useLeaveScreensAbout(id) };
   return (
     <Screen header={<Header title={title} />}>
       <Loaded from={from}>

@@ -10,6 +10,7 @@ import {
   daysFromToday,
   read,
   readWhere,
+  save,
 } from '../support';
 import { fill, pickDay, press, renderApp } from '../support/phone';
 
@@ -138,4 +139,16 @@ test("the term's CSV has a line for each learner", async () => {
     expect.stringMatching(/^Çağla Öz,.*,The verb to be,.*,Not started,0,$/),
     expect.stringMatching(/^Şule Işık,/),
   ]);
+});
+
+test('the editor of a lesson deleted meanwhile leads back past the lesson, to the library', async () => {
+  const schoolClass = await aClass();
+  const lesson = await aLesson(schoolClass);
+  await openTracking(schoolClass.teacher);
+  await pressEach('Assign a lesson', /The verb to be/, 'Edit lesson');
+  await save('lessons', { ...lesson, deleted: true });
+
+  await pressEach('Save', 'Go back');
+
+  expect(await screen.findByText('No lessons yet')).toBeOnTheScreen();
 });

@@ -15,7 +15,14 @@ export function AssignLessonScreen({ route }: ScreenProps<'AssignLesson'>): Reac
   const entry = videos.data?.assigned.find(({ assignment }) => assignment.id === videoAssignmentId);
   if (!lesson || (videoAssignmentId && !entry)) {
     const gone = t(lesson ? 'tracking.withdrawn' : 'videos.gone');
-    return <MissingScreen title={t('tracking.board')} from={videos} gone={gone} />;
+    return (
+      <MissingScreen
+        id={videoAssignmentId ?? lessonId}
+        title={t('tracking.board')}
+        from={videos}
+        gone={gone}
+      />
+    );
   }
   return <ScheduleForm lesson={lesson} assignment={entry?.assignment} />;
 }

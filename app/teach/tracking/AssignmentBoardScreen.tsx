@@ -24,7 +24,12 @@ export function AssignmentBoardScreen({ route }: ScreenProps<'AssignmentBoard'>)
   const entry = videos.data?.assigned.find(({ assignment }) => assignment.id === videoAssignmentId);
   if (!entry)
     return (
-      <MissingScreen title={t('tracking.board')} from={videos} gone={t('tracking.withdrawn')} />
+      <MissingScreen
+        id={videoAssignmentId}
+        title={t('tracking.board')}
+        from={videos}
+        gone={t('tracking.withdrawn')}
+      />
     );
   return <Board {...entry} />;
 }

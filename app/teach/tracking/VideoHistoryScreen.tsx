@@ -24,7 +24,10 @@ import { useVideoHistory } from './queries';
 import { STANDING_LOOKS, StandingRow } from './StandingRow';
 import { useShareCsv } from './useShareCsv';
 
-export function VideoHistoryScreen({ route }: ScreenProps<'VideoHistory'>): ReactElement {
+export function VideoHistoryScreen({
+  route,
+  navigation,
+}: ScreenProps<'VideoHistory'>): ReactElement {
   const { t } = useTranslation();
   const datesOf = useAssignmentDates();
   const history = useVideoHistory(route.params.learnerId);
@@ -34,6 +37,7 @@ export function VideoHistoryScreen({ route }: ScreenProps<'VideoHistory'>): Reac
   if (!history.data)
     return (
       <MissingScreen
+        id={route.params.learnerId}
         title={t('tracking.history')}
         from={history}
         gone={t('tracking.learnerGone')}
@@ -65,6 +69,10 @@ export function VideoHistoryScreen({ route }: ScreenProps<'VideoHistory'>): Reac
             illustration="video"
             title={t('tracking.empty')}
             hint={t('tracking.emptyHint')}
+            action={{
+              label: t('tracking.assignLesson'),
+              onPress: () => navigation.navigate('LessonLibrary'),
+            }}
           />
         }
         onRefresh={history.refetch}
