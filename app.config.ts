@@ -19,7 +19,7 @@ const UNUSED_ANDROID_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Sayfa',
   slug: 'sayfa',
-  version: '1.0.0',
+  version: '1.0.1',
   platforms: ['android', 'ios'],
   // Google sign-in comes back through the application id.
   scheme: ['sayfa', APPLICATION_ID],
@@ -33,13 +33,13 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...english.ios, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     // A backup would copy the session and the unsent work to another phone.
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
