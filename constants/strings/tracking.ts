@@ -12,8 +12,6 @@ const en = {
   board: 'Assignment',
   withdrawn: 'This assignment was withdrawn',
   search: 'Search learners',
-  noLearners: 'No learners in this class yet',
-  noLearnersHint: 'Link them from the Teach tab.',
   filters: {
     all: 'All',
     notStarted: 'Not started',
@@ -67,8 +65,6 @@ const tr: typeof en = {
   board: 'Video ödevi',
   withdrawn: 'Bu ödev geri çekildi',
   search: 'Öğrenci ara',
-  noLearners: 'Bu sınıfta henüz öğrenci yok',
-  noLearnersHint: 'Öğrencileri Yönet sekmesinden sınıfa ekle.',
   filters: {
     all: 'Tümü',
     notStarted: 'Başlamadı',

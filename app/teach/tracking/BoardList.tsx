@@ -13,6 +13,7 @@ import {
 } from '@/domain/videos/tracking';
 import { useDates } from '@/hooks/useDates';
 
+import { NoLearners } from '../learners/NoLearners';
 import { BoardSummary } from './BoardSummary';
 import { StandingRow } from './StandingRow';
 
@@ -38,19 +39,19 @@ export function BoardList({ entry, rows, onRefresh }: Props): ReactElement {
         <>
           {/* While the teacher types, the matches need the room above the keyboard. */}
           {typed === '' && <BoardSummary {...entry} rows={rows} />}
-          <SearchField label={t('tracking.search')} value={typed} onChange={setTyped} />
-          <Chips choices={filters} value={filter} onChange={setFilter} />
+          {rows.length > 0 && (
+            <>
+              <SearchField label={t('tracking.search')} value={typed} onChange={setTyped} />
+              <Chips choices={filters} value={filter} onChange={setFilter} />
+            </>
+          )}
         </>
       }
       empty={
         rows.length > 0 ? (
           <EmptyState title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
         ) : (
-          <EmptyState
-            illustration="learners"
-            title={t('tracking.noLearners')}
-            hint={t('tracking.noLearnersHint')}
-          />
+          <NoLearners />
         )
       }
       onRefresh={onRefresh}
