@@ -5,6 +5,7 @@ import {
   Avatar,
   Button,
   Field,
+  Icon,
   Illustration,
   ListRow,
   SearchField,
@@ -47,23 +48,28 @@ export function RecipientField({ learners, userId, error, onChange }: Props): Re
         onPress={() => setOpen(true)}
       />
       <Sheet title={label} visible={open} onClose={() => setOpen(false)}>
-        <Recipients learners={learners} onChange={choose} />
+        <Recipients learners={learners} userId={userId} onChange={choose} />
       </Sheet>
     </Field>
   );
 }
 
-function Recipients({ learners, onChange }: Pick<Props, 'learners' | 'onChange'>): ReactElement {
+function Recipients({ learners, userId, onChange }: Omit<Props, 'error'>): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const matches = searchFor(search);
   const found = learners.filter(({ displayName }) => matches(displayName));
+  const markOf = (id: string | null): ReactElement | false =>
+    id === userId && <Icon name="checkmark-circle" tone="accent" size={24} />;
   return (
     <>
-      <SearchField label={t('common.search')} value={search} onChange={setSearch} />
+      {learners.length > 0 && (
+        <SearchField label={t('common.search')} value={search} onChange={setSearch} />
+      )}
       <ListRow
         title={t('motivation.wholeClass')}
         leading={<Illustration name="learners" />}
+        trailing={markOf(null)}
         onPress={() => onChange(null)}
       />
       {found.slice(0, MOST_LISTED).map(({ id, displayName }) => (
@@ -71,6 +77,7 @@ function Recipients({ learners, onChange }: Pick<Props, 'learners' | 'onChange'>
           key={id}
           title={displayName}
           leading={<Avatar name={displayName} />}
+          trailing={markOf(id)}
           onPress={() => onChange(id)}
         />
       ))}
