@@ -8,7 +8,7 @@ const NEAR_BLACK = '#111318';
 const ILLUSTRATIONS = {
   'word-game': 'video-game',
   review: 'brain',
-  listening: 'headphone',
+  listening: 'ear',
   dictation: 'writing-hand',
   trophy: 'trophy',
   book: 'open-book',
