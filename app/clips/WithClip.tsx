@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Header, Loaded, Screen } from '@/components/ui';
 import type { Loadable } from '@/hooks/loadable';
+import { useLeaveScreensAbout } from '@/hooks/useLeaveScreensAbout';
 
 type Props<Item> = {
   from: Loadable<Item[]>;
@@ -21,7 +21,7 @@ export function WithClip<Item extends { id: string }>({
   children,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const backToList = useLeaveScreensAbout(id);
   const clip = from.data?.find((each) => each.id === id);
   if (clip) return children(clip);
   return (
@@ -32,7 +32,7 @@ export function WithClip<Item extends { id: string }>({
             icon="volume-mute-outline"
             title={t('clips.gone')}
             hint={t('clips.goneHint')}
-            action={{ label: t('clips.backToList'), onPress: () => navigation.goBack() }}
+            action={{ label: t('clips.backToList'), onPress: backToList }}
           />
         )}
       </Loaded>

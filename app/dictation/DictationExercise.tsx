@@ -14,7 +14,6 @@ import { type DictationGrade, gradeDictationItem } from '@/domain/dictation/grad
 import { LIMITS } from '@/domain/limits';
 import { useStored } from '@/hooks/useStored';
 
-import { ClipHeader } from '../clips/ClipHeader';
 import { type SavedAttempt, useSaveAttempt } from '../clips/useSaveAttempt';
 import { AttemptsRow } from './AttemptsRow';
 import { CountedPlayer } from './CountedPlayer';
