@@ -89,7 +89,7 @@ const AskedSentence = memo(function AskedSentence({
 const styles = StyleSheet.create({
   question: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   // Left to take all the height of a tall phone, the picture would be cropped at its sides.
-  spareRoom: { flexGrow: 0.5 },
+  spareRoom: { flexGrow: 0.25 },
   // Kept free from the start, so that the options stay under the thumb when the feedback appears.
   roomForFeedback: { flexBasis: SIZE.tap + 2 * SPACE.md + SPACE.sm },
 });
