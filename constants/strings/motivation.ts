@@ -28,7 +28,10 @@ const en = {
     title: 'Nobody has it yet',
     hint: 'Sending can take up to 15 minutes. Pull down to look again.',
   },
-  learnerGone: { title: 'Nobody has this message', hint: 'Its learner is no longer in the class.' },
+  noRecipient: {
+    title: 'Nobody has this message',
+    hint: 'Its learner left, or the class was empty.',
+  },
   delete: {
     title: 'Delete this message?',
     body: 'It will not be sent, and its recording is deleted.',
@@ -69,7 +72,10 @@ const tr: typeof en = {
     title: 'Henüz kimseye ulaşmadı',
     hint: 'Gönderim 15 dakikayı bulabilir. Yenilemek için aşağı çek.',
   },
-  learnerGone: { title: 'Bu mesajın alıcısı yok', hint: 'Öğrenci artık bu sınıfta değil.' },
+  noRecipient: {
+    title: 'Bu mesajın alıcısı yok',
+    hint: 'Öğrenci ayrılmış ya da sınıf o gün boşmuş.',
+  },
   delete: {
     title: 'Bu mesaj silinsin mi?',
     body: 'Mesaj gönderilmez ve ses kaydı silinir.',

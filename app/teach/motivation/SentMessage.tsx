@@ -13,6 +13,7 @@ import {
   Screen,
   SectionTitle,
 } from '@/components/ui';
+import { useClasses } from '@/contexts/classes';
 import type { MotivationDelivery, MotivationMessage } from '@/domain/documents/motivation';
 import type { User } from '@/domain/documents/people';
 import { formatDuration } from '@/domain/duration';
@@ -56,7 +57,9 @@ function Listeners({
   learners,
 }: Props & { deliveries: MotivationDelivery[] }): ReactElement {
   const { t } = useTranslation();
-  const whyNobody = canReach(message.userId, learners) ? 'onItsWay' : 'learnerGone';
+  const { today } = useClasses();
+  const hasRecipient = learners.length > 0 && canReach(message.userId, learners);
+  const whyNobody = hasRecipient && message.sendOn === today ? 'onItsWay' : 'noRecipient';
   const listeners = deliveries
     .map(({ id, userId, played }) => ({ id, played, name: recipientName(userId, learners, t) }))
     .sort((first, second) => compareNames(first.name, second.name));
