@@ -18,7 +18,7 @@ const ILLUSTRATIONS = {
   video: 'clapper-board',
   music: 'guitar',
   assignment: 'memo',
-  learners: 'woman-student',
+  learners: 'backpack',
   motivation: 'megaphone',
   chat: 'speech-balloon',
   school: 'school',
