@@ -24,7 +24,7 @@ function rowXml(values, index) {
   return `<row r="${index + 1}">${cells.join('')}</row>`;
 }
 
-function aWorkbook(rowsBySheet) {
+function aWorkbook(rowsBySheet, styles = '') {
   const names = Object.keys(rowsBySheet);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
   const sheets = names.map((name) => `<sheet name="${name}" r:id="${name}"/>`);
@@ -32,6 +32,7 @@ function aWorkbook(rowsBySheet) {
     (name) => `<Relationship Id="${name}" Type="${type}" Target="${name}.xml"/>`,
   );
   const parts = {
+    'xl/styles.xml': strToU8(`<styleSheet>${styles}</styleSheet>`),
     'xl/workbook.xml': strToU8(`<workbook><sheets>${sheets.join('')}</sheets></workbook>`),
     'xl/_rels/workbook.xml.rels': strToU8(`<Relationships>${links.join('')}</Relationships>`),
   };
@@ -91,6 +92,23 @@ test.each([
   const { badRows } = await planFor(aWorkbook({ Book: [LIGHT.with(2, stored)] }));
 
   expect(badRows).toMatchObject([{ problem: 'convertedCell', column: 'answer' }]);
+});
+
+test('an answer "100%", which is stored as 1, is refused', async () => {
+  const workbook = aWorkbook({ Book: [LIGHT.with(2, 1)] }, '<cellXfs><xf numFmtId="9"/></cellXfs>');
+
+  expect((await planFor(workbook)).badRows).toMatchObject([
+    { problem: 'convertedCell', column: 'answer' },
+  ]);
+});
+
+test('an answer "1" is read when the Percent style is listed but not used', async () => {
+  const styles =
+    '<cellStyleXfs><xf numFmtId="9"/></cellStyleXfs><cellXfs><xf numFmtId="0"/></cellXfs>';
+
+  const { added } = await planFor(aWorkbook({ Book: [LIGHT.with(2, 1)] }, styles));
+
+  expect(added).toMatchObject([{ answer: '1' }]);
 });
 
 test('a workbook that is cut short is called damaged', async () => {

@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { type Unzipped, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type Row as WorkbookRow } from 'read-excel-file/universal';
 
 import { LIMITS, MEGABYTE } from '@/domain/limits';
@@ -12,15 +12,15 @@ const OLD_OR_LOCKED_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 /** Several times what the longest allowed import takes, and little enough for a cheap phone. */
 const MOST_UNPACKED_BYTES = 20 * MEGABYTE;
 
+const BUILT_IN_PERCENT_FORMAT = /<cellXfs[\s\S]*<xf [^>]*numFmtId="(9|10)"/;
+const CUSTOM_PERCENT_FORMAT = /formatCode="[^"]*%/;
+
 function startsWith(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
 }
 
-/**
- * read-excel-file hands any compressed part of over 512 KB to a web worker, and Hermes has none.
- * It needs no worker for a workbook that is stored uncompressed. Null when that would be too large.
- */
-function withoutCompression(workbook: Uint8Array): Uint8Array | null {
+/** Null when the parts would be too large. */
+function unpack(workbook: Uint8Array): Unzipped | null {
   let unpackedBytes = 0;
   const parts = unzipSync(workbook, {
     filter: ({ originalSize }) => {
@@ -28,30 +28,42 @@ function withoutCompression(workbook: Uint8Array): Uint8Array | null {
       return unpackedBytes <= MOST_UNPACKED_BYTES;
     },
   });
-  return unpackedBytes <= MOST_UNPACKED_BYTES ? zipSync(parts, { level: 0 }) : null;
+  return unpackedBytes <= MOST_UNPACKED_BYTES ? parts : null;
 }
 
-function wasConverted(value: WorkbookRow[number]): boolean {
-  return value instanceof Date || (typeof value === 'number' && !Number.isInteger(value));
+/** read-excel-file does not tell a cell's format, so this is asked of the whole workbook. */
+function usesPercentages(parts: Unzipped): boolean {
+  const styles = new TextDecoder().decode(parts['xl/styles.xml']);
+  return BUILT_IN_PERCENT_FORMAT.test(styles) || CUSTOM_PERCENT_FORMAT.test(styles);
 }
 
-function toRow(values: WorkbookRow, index: number): Row {
+/** Among percentages even a whole number is in doubt, as `100%` is stored as 1. */
+function wasConverted(value: WorkbookRow[number], amongPercentages: boolean): boolean {
+  if (typeof value === 'number') return amongPercentages || !Number.isInteger(value);
+  return value instanceof Date;
+}
+
+function toRow(values: WorkbookRow, index: number, amongPercentages: boolean): Row {
   return {
     line: index + 1,
     cells: values.map((value) => String(value ?? '')),
-    convertedCells: values.flatMap((value, position) => (wasConverted(value) ? [position] : [])),
+    convertedCells: values.flatMap((value, position) =>
+      wasConverted(value, amongPercentages) ? [position] : [],
+    ),
   };
 }
 
 async function readWorkbook(bytes: Uint8Array): Promise<Reading> {
   try {
-    const uncompressed = withoutCompression(bytes);
-    if (!uncompressed) return { ok: false, problem: 'fileTooLarge' };
+    const parts = unpack(bytes);
+    if (!parts) return { ok: false, problem: 'fileTooLarge' };
 
-    const workbook = await readXlsxFile(uncompressed);
+    // read-excel-file hands a compressed part of over 512 KB to a web worker, and Hermes has none.
+    const workbook = await readXlsxFile(zipSync(parts, { level: 0 }));
+    const amongPercentages = usesPercentages(parts);
     const sheets = workbook.map(({ sheet, data }) => ({
       name: workbook.length > 1 ? sheet : null,
-      rows: data.map(toRow),
+      rows: data.map((values, index) => toRow(values, index, amongPercentages)),
     }));
     return { ok: true, sheets };
   } catch {

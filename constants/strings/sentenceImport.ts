@@ -60,7 +60,7 @@ const en = {
     pictureNotHttps: '“{{value}}” is not a link that starts with https://.',
     linkAsMeaning: 'This is a link, so a cell before it is missing.',
     convertedCell:
-      'The spreadsheet turned this into a date, time or decimal. Format the cell as text and retype it.',
+      'The spreadsheet turned this into a date, time or number. Format the cell as text and retype it.',
     tooFewCells: '“{{value}}” is all in one cell. Use the same separator in every row.',
     tooManyCells:
       'There are too many cells, from “{{value}}” on. Put quotation marks around text that holds the separator.',
@@ -130,7 +130,7 @@ const tr: typeof en = {
     pictureNotHttps: '“{{value}}”, https:// ile başlayan bir bağlantı değil.',
     linkAsMeaning: 'Burada bir bağlantı var; önceki hücrelerden biri eksik.',
     convertedCell:
-      'Tablo programı bunu tarihe, saate ya da ondalık sayıya çevirmiş. Hücreyi metin yapıp yeniden yaz.',
+      'Tablo programı bunu tarihe, saate ya da sayıya çevirmiş. Hücreyi metin yapıp yeniden yaz.',
     tooFewCells: '“{{value}}” tek bir hücrede duruyor. Her satırda aynı ayırıcıyı kullan.',
     tooManyCells: '“{{value}}” ve sonrası fazla. İçinde ayırıcı geçen metni tırnak içine al.',
     repeatedRow: 'Aynı sayfa ve cümle şurada da var: {{other}}.',

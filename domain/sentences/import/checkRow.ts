@@ -18,7 +18,8 @@ function faultInShape({ cells, layout, convertedCells = [] }: SentenceRow): RowF
 
   for (const position of convertedCells) {
     const column = layout[position];
-    if (column) return { problem: 'convertedCell', column, value: cells[position] ?? '' };
+    if (column && column !== 'page')
+      return { problem: 'convertedCell', column, value: cells[position] ?? '' };
   }
   return null;
 }
