@@ -45,6 +45,15 @@ test('unsent actions are there after a restart, in order', async () => {
   expect(restarted.state.getState().entries.map(({ action }) => action)).toEqual(added);
 });
 
+test('a bookmark is dated after one that a faster clock made', async () => {
+  const outbox = await anOutbox(unreachable());
+  const inAnHour = Date.now() + 3_600_000;
+
+  const { at } = await outbox.add(bookmark, { after: inAnHour });
+
+  expect(at).toBeGreaterThan(inAnHour);
+});
+
 test('a failed call is tried again after a back-off', async () => {
   const outbox = await anOutbox(accepting().mockRejectedValueOnce(new Error('no signal')));
 
