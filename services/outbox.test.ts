@@ -58,7 +58,7 @@ test('a failed call is tried again after a back-off', async () => {
   const outbox = await anOutbox(accepting().mockRejectedValueOnce(new Error('no signal')));
 
   await outbox.add(bookmark);
-  await jest.advanceTimersByTimeAsync(3000);
+  await jest.advanceTimersByTimeAsync(2150);
 
   expect(outbox.state.getState().entries).toEqual([]);
 });

@@ -33,6 +33,7 @@ test('a stalled fetch of the records does not hold back later actions', async ()
   fetch.mockImplementation(never);
 
   await outbox.add(bookmark('colours'));
+  await jest.advanceTimersByTimeAsync(1000);
   const later = await outbox.add(bookmark('numbers'));
   await jest.advanceTimersByTimeAsync(30_000);
 
