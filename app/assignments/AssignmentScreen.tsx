@@ -11,12 +11,13 @@ import { countAnswered } from '@/domain/study/draft';
 import type { Work } from '@/domain/study/work';
 import type { Loadable } from '@/hooks/loadable';
 import { useRefreshScreen } from '@/hooks/useRefreshScreen';
+import { useSearchFor } from '@/hooks/useSearchFor';
 
 import { CheckStep } from './CheckStep';
 import { MissingAssignment } from './MissingAssignment';
 import { QuestionsStep } from './QuestionsStep';
 import { ResultStep } from './ResultStep';
-import { useSearchFor, useStudyAgenda } from './useStudyAgenda';
+import { useStudyAgenda, visibleIn } from './useStudyAgenda';
 
 /** The submission decides the step, so a learner who leaves comes back to where they were. */
 export function AssignmentScreen({ route }: ScreenProps<'Assignment'>): ReactElement {
@@ -40,7 +41,7 @@ function UnknownAssignment({
   id: string;
   agenda: Loadable<unknown>;
 }): ReactElement {
-  const search = useSearchFor(id);
+  const search = useSearchFor('studyAssignments', visibleIn(useClass().id), id);
   return <MissingAssignment from={agenda.data ? search : agenda} />;
 }
 

@@ -5,10 +5,8 @@ import type { StudyAssignment } from '@/domain/documents/study';
 import { latestDueFirst } from '@/domain/study/order';
 import { type Work, workOn } from '@/domain/study/work';
 import { derived, type Loadable } from '@/hooks/loadable';
-import { useFetched } from '@/hooks/useFetched';
 import { useMirror } from '@/hooks/useMirror';
 import type { Filters } from '@/services/mirror';
-import { catchUp } from '@/services/queries';
 
 import { readDraft } from './phoneDraft';
 
@@ -17,7 +15,7 @@ export type StudyAgenda = Agenda<Work> & {
   all: Work[];
 };
 
-function visibleIn(classId: string): Filters {
+export function visibleIn(classId: string): Filters {
   return { classId, status: ['published', 'closed'] };
 }
 
@@ -43,15 +41,5 @@ export function useStudyAgenda(): Loadable<StudyAgenda> {
     current: agenda.current && withAnswers(agenda.current.assignment),
     otherUnfinished: agenda.otherUnfinished.map(({ assignment }) => withAnswers(assignment)),
     all: [...assignments.data].sort(latestDueFirst).map(withAnswers),
-  });
-}
-
-/** Has data once the server has been asked about an assignment that the agenda lacks. */
-export function useSearchFor(assignmentId: string): Loadable<null> {
-  const session = useSession();
-  const classId = useClass().id;
-  return useFetched(['studyAssignments', 'missing', assignmentId], async () => {
-    await catchUp(session, 'studyAssignments', visibleIn(classId));
-    return null;
   });
 }
