@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { ZodIssueOptionalMessage, ZodType, ZodTypeDef } from 'zod/v3';
 
-import { useRefusedForms } from './useRefusedForms';
+import { scrollToFirstFault } from './useRefusedForms';
 
 /** Words for a schema's own refinements, by the name in their `params.problem`. */
 type Problems = Record<string, string>;
@@ -68,7 +68,7 @@ export function useZodForm<Input extends FieldValues, Output>(
   const pointToFaults = useEffectEvent(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(t('errors.field.seeMarked'));
-    useRefusedForms.setState((count) => count + 1);
+    scrollToFirstFault();
   });
   useEffect(() => {
     if (submitCount > 0 && !isSubmitSuccessful) pointToFaults();

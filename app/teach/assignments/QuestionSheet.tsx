@@ -7,7 +7,7 @@ import { Button, Column, FieldError, Sheet } from '@/components/ui';
 import { promptSchema } from '@/domain/documents/study';
 import { FEWEST_OPTIONS, OPTION_LETTERS } from '@/domain/choices';
 import { useMicrophoneOn } from '@/hooks/useMicrophoneOn';
-import { useRefusedForms } from '@/hooks/useRefusedForms';
+import { scrollToFirstFault } from '@/hooks/useRefusedForms';
 import { showToast } from '@/hooks/useToast';
 
 import { type EditorForm, faultsIn } from './assignmentValues';
@@ -41,8 +41,7 @@ export function QuestionSheet({
   }, [faults, isSubmitted, trigger]);
 
   function scrollToFault(): void {
-    if (justOpened.current && form.getFieldState(name).invalid)
-      useRefusedForms.setState((count) => count + 1);
+    if (justOpened.current && form.getFieldState(name).invalid) scrollToFirstFault();
     justOpened.current = false;
   }
 
