@@ -52,7 +52,7 @@ export type Space = keyof typeof SPACE;
 
 export const RADIUS = { sm: 12, md: 16, lg: 20, xl: 24, round: 999 } as const;
 
-export const SIZE = { tap: 44, button: 52, option: 54, column: 640 } as const;
+export const SIZE = { tap: 44, button: 52, option: 54, header: 60, column: 640 } as const;
 
 export const TYPE = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: '700' },

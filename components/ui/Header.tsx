@@ -52,5 +52,5 @@ function LeaveButton({ way }: { way: keyof typeof LEAVE_ICONS }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: SIZE.tap + 2 * SPACE.sm, paddingVertical: SPACE.sm },
+  header: { minHeight: SIZE.header, paddingVertical: SPACE.sm },
 });

@@ -16,7 +16,6 @@ import { Text } from './Text';
 
 const ICONS = { right: 'checkmark-circle', wrong: 'alert-circle', reward: 'star' } as const;
 
-const HEADER_HEIGHT = SIZE.tap + 2 * SPACE.sm;
 const OFFLINE_BANNER_HEIGHT = 22;
 
 // A sheet is a window of its own, so while one is open the toast is drawn in it.
@@ -49,7 +48,7 @@ function ToastBubble(): ReactElement | null {
   const theme = useTheme();
   const styles = useStyles();
   const online = useOnline();
-  const top = useSafeAreaInsets().top + HEADER_HEIGHT + (online ? 0 : OFFLINE_BANNER_HEIGHT);
+  const top = useSafeAreaInsets().top + SIZE.header + (online ? 0 : OFFLINE_BANNER_HEIGHT);
   if (!toast) return null;
   return (
     <Animated.View entering={FadeIn.duration(DURATION.quick)} style={[styles.place, { top }]}>
