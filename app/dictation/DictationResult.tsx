@@ -18,7 +18,7 @@ type Props = CheckedDictation & { clip: DictationClip; onRetry: () => void };
 
 export function DictationResult({ clip, attempt, grade, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
-  // The words in view are drawn first, and the rest in the next frame.
+  // The words in view are drawn first, and the rest just after.
   const whole = useAfterFirstDraw();
   const words = t('dictation.inWords', { count: grade.wordCount });
   return (

@@ -28,7 +28,7 @@ export function Tile({ illustration, onPress, ...text }: Props): ReactElement {
   );
 }
 
-/** Its picture grows with the phone, so that two rows of these fill a screen. */
+/** Its picture grows with the phone's height. */
 export function LargeTile({ illustration, onPress, ...text }: Props): ReactElement {
   const height = useWindowDimensions().height * PICTURE_SHARE;
   const backgroundColor = tint(useTheme().accent);

@@ -23,7 +23,7 @@ export function Question({ game, round, question, speech }: Props): ReactElement
   const { reportError } = useServices();
   const isShortScreen = useIsShortScreen();
   const caption = t('common.questionOf', { number: round.slot + 1, total: round.questions.length });
-  // A tap marks the options at once. All that moves the page follows in the next frame.
+  // A tap marks the options at once. All that moves the page follows in a deferred render.
   const laterRound = useDeferredValue(round);
   const laterQuestion = useDeferredValue(question);
   const isOpen = laterQuestion.picked === null;
